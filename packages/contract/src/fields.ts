@@ -1,0 +1,81 @@
+import { array, boolean, number, object, string } from "yup";
+import type { InferType, NumberSchema, Schema, StringSchema } from "yup";
+
+interface TextLimits {
+  label: string;
+  minLength?: number;
+  maxLength: number;
+  multiline?: boolean;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Counts code points, so that a single-code-point emoji is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+// Control characters other than whitespace, and bidirectional overrides, which can disguise text.
+const UNPRINTABLE_PATTERN = /(?!\s)\p{Cc}|[\u200B\u202A-\u202E]/gu;
+
+function normalizeText(text: string, multiline: boolean): string {
+  const printableText = text.normalize("NFC").replace(UNPRINTABLE_PATTERN, "").trim();
+  return multiline ? printableText.replace(/\r\n?/g, "\n") : printableText.replace(/\s+/g, " ");
+}
+
+/** Creates an optional schema for text that a user types. Lengths apply after normalization. */
+export function createTextSchema(limits: TextLimits): StringSchema {
+  const { label, minLength = 0, maxLength, multiline = false } = limits;
+  const tooShortMessage =
+    minLength === 1
+      ? `${label} can't be empty.`
+      : `${label} needs at least ${minLength} characters.`;
+  const tooLongMessage = `${label} can have at most ${maxLength.toLocaleString("en")} characters.`;
+
+  return string()
+    .label(label)
+    .typeError(`${label} must be text.`)
+    .transform((value: unknown) =>
+      typeof value === "string" ? normalizeText(value, multiline) : value,
+    )
+    .test(
+      "minLength",
+      tooShortMessage,
+      (text) => typeof text !== "string" || countCharacters(text) >= minLength,
+    )
+    .test("maxLength", tooLongMessage, (text) => countCharacters(text ?? "") <= maxLength);
+}
+
+/** Creates an optional schema that accepts `values` and returns their union type. */
+export function createEnumSchema<Value extends string>(
+  values: readonly Value[],
+): StringSchema<Value | undefined> {
+  return string()
+    .transform((value: unknown) => (value === "" ? undefined : value))
+    .oneOf(values);
+}
+
+export function createRangeSchema(minimum: number, maximum: number, message: string): NumberSchema {
+  return number().typeError(message).min(minimum, message).max(maximum, message);
+}
+
+export function createPageSchema<Item>(itemSchema: Schema<Item>): Schema<Page<Item>> {
+  return object({ items: array(itemSchema).defined(), nextCursor: string().nullable().defined() });
+}
+
+export const idSchema = string().max(64).required();
+export const clientIdSchema = string().min(1).max(100);
+export const timestampSchema = string().required();
+export const pageQuerySchema = object({ cursor: string().max(200) });
+export const okSchema = object({ ok: boolean().required() });
+export const errorResponseSchema = object({
+  code: string().required(),
+  message: string().required(),
+  /** The request field that `message` concerns, when there is one. */
+  field: string(),
+});
+
+export type ErrorResponse = InferType<typeof errorResponseSchema>;
