@@ -1,0 +1,26 @@
+import { generateDraftEndpoint } from "@overfence/contract";
+import type { FastifyInstance } from "fastify";
+import { registerRoute } from "../../platform/registerRoute";
+import { validateInput } from "../../platform/validation";
+import { assertContentAllowed } from "../contentFilter/contentFilter";
+import { decodePhoto } from "../media/decodePhoto";
+import { readPhotoForm } from "../media/readPhotoForm";
+
+const DRAFT_PHOTO_LONG_EDGE_PX = 768;
+
+export function registerDraftingRoutes(app: FastifyInstance): void {
+  const { contentFilter, draftGenerator } = app.context;
+
+  registerRoute(
+    app,
+    generateDraftEndpoint,
+    async ({ request }) => {
+      const form = await readPhotoForm(request);
+      const options = validateInput(generateDraftEndpoint.multipartSchema, form.fields);
+      assertContentAllowed(contentFilter, { itemName: options.itemName, hint: options.hint });
+      const photo = await decodePhoto(form.photo, DRAFT_PHOTO_LONG_EDGE_PX);
+      return draftGenerator.generateDraft({ ...options, photo });
+    },
+    { rateLimit: "drafts" },
+  );
+}

@@ -1,0 +1,23 @@
+import { createDraftGenerator } from "./adapters/createDraftGenerator";
+import { createSmtpMailer } from "./adapters/smtpMailer";
+import { buildApp } from "./app";
+import { loadConfig } from "./config";
+import { exitWithError } from "./platform/exitWithError";
+import { createLogger } from "./platform/logger";
+import { systemClock } from "./platform/time";
+import { startServer } from "./startServer";
+
+try {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const app = await buildApp({
+    config,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    draftGenerator: createDraftGenerator(config, logger),
+  });
+  await startServer(app);
+} catch (error) {
+  exitWithError(error);
+}
