@@ -1,6 +1,6 @@
 import { defineEndpoint, type RequestQuery } from "./endpoint";
-import { createPageSchema, createTextSchema, pageQuerySchema } from "./fields";
-import { listingCardSchema, listingFields } from "./listings";
+import { createEnumSchema, createPageSchema, createTextSchema, pageQuerySchema } from "./fields";
+import { AVAILABILITY_STATUSES, listingCardSchema, listingFields } from "./listings";
 import { latitudeSchema, longitudeSchema, radiusKmSchema } from "./places";
 
 export const KEYWORD_MAX_LENGTH = 100;
@@ -28,6 +28,6 @@ export const listUserListingsEndpoint = defineEndpoint({
   url: "/users/:id/listings",
   summary: "List another user's active listings, or all of one's own, newest first",
   access: "authenticated",
-  querySchema: pageQuerySchema,
+  querySchema: pageQuerySchema.shape({ status: createEnumSchema(AVAILABILITY_STATUSES) }),
   responseSchema: createPageSchema(listingCardSchema),
 });

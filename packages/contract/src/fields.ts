@@ -1,4 +1,4 @@
-import { array, boolean, number, object, string } from "yup";
+import { array, boolean, mixed, number, object, string } from "yup";
 import type { InferType, NumberSchema, Schema, StringSchema } from "yup";
 
 interface TextLimits {
@@ -60,6 +60,13 @@ export function createEnumSchema<Value extends string>(
 
 export function createRangeSchema(minimum: number, maximum: number, message: string): NumberSchema {
   return number().typeError(message).min(minimum, message).max(maximum, message);
+}
+
+/** Creates a schema for an object with arbitrary keys, which validation and serialization keep. */
+export function createOpenObjectSchema<Value extends object>(): Schema<Value> {
+  return mixed((value): value is Value => typeof value === "object")
+    .required()
+    .meta({ jsonSchema: { type: "object", additionalProperties: true } });
 }
 
 export function createPageSchema<Item>(itemSchema: Schema<Item>): Schema<Page<Item>> {

@@ -30,7 +30,7 @@ export const CATEGORIES = [
   "other",
 ] as const;
 export const CONDITIONS = ["new", "like_new", "good", "fair", "n/a"] as const;
-const AVAILABILITY_STATUSES = [
+export const AVAILABILITY_STATUSES = [
   "active",
   "paused",
   "pending",
@@ -44,7 +44,7 @@ export type Category = (typeof CATEGORIES)[number];
 export type Condition = (typeof CONDITIONS)[number];
 export type AvailabilityStatus = (typeof AVAILABILITY_STATUSES)[number];
 
-const NO_PHOTO_MESSAGE = "Add at least one photo.";
+export const NO_PHOTO_MESSAGE = "Add at least one photo.";
 
 /** Every editable field, each optional. */
 export const listingFields = {

@@ -1,14 +1,20 @@
-import { array, boolean, mixed, object, string, type InferType } from "yup";
+import { array, boolean, object, string, type InferType } from "yup";
 import { publicUserSchema } from "./accounts";
 import { defineEndpoint } from "./endpoint";
-import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from "./fields";
+import {
+  createOpenObjectSchema,
+  createPageSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from "./fields";
 import { listingCardSchema, listingSummarySchema } from "./listings";
 
 const matchSchema = object({
   id: string().required(),
   userIds: array(idSchema).required(),
   /** Maps each user's id to the listings that they own and the other user saved. */
-  listingIdsByUser: mixed<Record<string, string[]>>().required(),
+  listingIdsByUser: createOpenObjectSchema<Record<string, string[]>>(),
   counterpart: publicUserSchema,
   ownListings: array(listingSummarySchema).required(),
   counterpartListings: array(listingSummarySchema).required(),

@@ -1,10 +1,17 @@
-import { mixed, object, string, type InferType } from "yup";
+import { object, string, type InferType } from "yup";
 import { signInResultSchema } from "./auth";
 import { defineEndpoint } from "./endpoint";
-import { createPageSchema, createTextSchema, idSchema, okSchema, timestampSchema } from "./fields";
+import {
+  createOpenObjectSchema,
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  okSchema,
+  timestampSchema,
+} from "./fields";
 
 /** Options or a credential in WebAuthn's JSON form, which the WebAuthn libraries validate. */
-const webAuthnJsonSchema = mixed((value): value is object => typeof value === "object").required();
+const webAuthnJsonSchema = createOpenObjectSchema();
 
 const passkeyChallengeSchema = object({ challengeId: idSchema, options: webAuthnJsonSchema });
 const passkeyResponseSchema = object({ challengeId: idSchema, credential: webAuthnJsonSchema });

@@ -1,4 +1,10 @@
-import type { ListingCard, MatchSuggestion, Page } from "@overfence/contract";
+import type {
+  ListingCard,
+  listUserListingsEndpoint,
+  MatchSuggestion,
+  Page,
+  RequestQuery,
+} from "@overfence/contract";
 import { NotFoundError } from "../../platform/httpError";
 import { mapPage, selectPage, type RowPosition } from "../../platform/pagination";
 import type { Queries } from "../../platform/queries";
@@ -16,7 +22,7 @@ export function listUserListings(
   queries: Queries,
   viewerId: string,
   ownerId: string,
-  cursor?: string,
+  { cursor, status }: RequestQuery<typeof listUserListingsEndpoint> = {},
 ): Page<ListingCard> {
   if (!canUsersInteract(queries, viewerId, ownerId)) throw new NotFoundError("person");
   const homeArea = getHomeArea(queries, viewerId);
@@ -24,9 +30,9 @@ export function listUserListings(
     queries,
     `SELECT ${CARD_COLUMNS}, listings.id AS sortKey
      FROM listings JOIN users ON users.id = listings.owner_id
-     WHERE listings.owner_id = @ownerId
+     WHERE listings.owner_id = @ownerId AND (@status IS NULL OR listings.status = @status)
        AND iif(@ownerId = @viewerId, listings.status <> 'deleted', listings.status = 'active')`,
-    { viewerId, ownerId },
+    { viewerId, ownerId, status: status ?? null },
     cursor,
   );
   return mapPage(page, (row) => convertToCard(row, homeArea));

@@ -16,7 +16,7 @@ export function registerDiscoverRoutes(app: FastifyInstance): void {
     discoverListings(database, userId, query),
   );
   registerRoute(app, listUserListingsEndpoint, ({ userId, params, query }) =>
-    listUserListings(database, userId, params.id, query.cursor),
+    listUserListings(database, userId, params.id, query),
   );
   registerRoute(app, listSavesEndpoint, ({ userId, query }) =>
     listSavedCards(database, userId, query.cursor),
