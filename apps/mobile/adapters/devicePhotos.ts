@@ -1,0 +1,61 @@
+import { randomUUID } from "expo-crypto";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
+import type { PhotoService } from "../src/services/photos";
+
+const JPEG_QUALITY = 0.85;
+// JPEG would turn transparent pixels black, so these stay PNG; the server flattens them on white.
+const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp", "image/gif"];
+
+export const devicePhotos: PhotoService = {
+  async pickPhotos(source, maxCount) {
+    const result =
+      source === "camera"
+        ? await launchCameraAsync({ mediaTypes: "images" })
+        : await launchImageLibraryAsync({
+            mediaTypes: "images",
+            allowsMultipleSelection: maxCount > 1,
+            selectionLimit: maxCount,
+            orderedSelection: true,
+          });
+    return result.assets ?? [];
+  },
+
+  async recoverPickedPhotos() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? (result.assets ?? []) : [];
+  },
+
+  async resizePhoto({ uri, mimeType = "" }, longEdgePx) {
+    const context = ImageManipulator.manipulate(uri);
+    // The decoded image is upright; the picker's own dimensions may ignore the EXIF orientation.
+    let image = await context.renderAsync();
+    if (Math.max(image.width, image.height) > longEdgePx) {
+      context.resize(image.width >= image.height ? { width: longEdgePx } : { height: longEdgePx });
+      const fullSizeImage = image;
+      image = await context.renderAsync();
+      fullSizeImage.release();
+    }
+    const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+    const result = await image.saveAsync({ format, compress: JPEG_QUALITY });
+    image.release();
+    context.release();
+    return { uri: result.uri, fileName: `${randomUUID()}.${format}` };
+  },
+
+  async createPhotoForm({ uri, fileName }) {
+    const formData = new FormData();
+    const filePart = {
+      uri,
+      name: fileName,
+      type: fileName.endsWith(".png") ? "image/png" : "image/jpeg",
+    };
+    // React Native's FormData streams the file at `uri`; the DOM typings know only Blob.
+    formData.append("photo", filePart as unknown as Blob);
+    return formData;
+  },
+};

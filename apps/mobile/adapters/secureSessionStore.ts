@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import type { SessionStore } from "../src/services/sessionStore";
+
+const TOKEN_KEY = "sessionToken";
+const USER_ID_KEY = "sessionUserId";
+
+export const secureSessionStore: SessionStore = {
+  async readSession() {
+    const userId = await AsyncStorage.getItem(USER_ID_KEY);
+    if (!userId) {
+      // The iOS Keychain survives an uninstall, and AsyncStorage does not: any token is a leftover.
+      await deleteItemAsync(TOKEN_KEY);
+      return null;
+    }
+    const token = await getItemAsync(TOKEN_KEY);
+    return token ? { token, userId } : null;
+  },
+  async writeSession({ token, userId }) {
+    await setItemAsync(TOKEN_KEY, token);
+    await AsyncStorage.setItem(USER_ID_KEY, userId);
+  },
+  async deleteSession() {
+    await Promise.all([AsyncStorage.removeItem(USER_ID_KEY), deleteItemAsync(TOKEN_KEY)]);
+  },
+};

@@ -1,0 +1,9 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useIsAppActive } from "../state/useIsAppActive";
+
+/** Returns true while the screen is on top and the app is in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  return isFocused && isAppActive;
+}

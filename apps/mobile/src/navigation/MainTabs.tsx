@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { CrashBoundary } from "../components/CrashBoundary";
+import { OverlayHost } from "../overlays/OverlayHost";
+import { useInterruptedDraft } from "../screens/composer/drafts/useInterruptedDraft";
+import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
+import { MatchesScreen } from "../screens/matches/MatchesScreen";
+import { OwnProfileScreen } from "../screens/profile/OwnProfileScreen";
+import { TradesScreen } from "../screens/trades/TradesScreen";
+import { CapsuleTabBar } from "./CapsuleTabBar";
+import type { TabParamList } from "./routes";
+import { useNotifications } from "./useNotifications";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+/** Stays mounted beneath every pushed screen, so it also hosts the session-wide effects. */
+export function MainTabs(): ReactNode {
+  useNotifications();
+  useInterruptedDraft();
+
+  return (
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        tabBar={(props) => <CapsuleTabBar {...props} />}
+      >
+        <Tabs.Screen name="Discover" component={DiscoverScreen} />
+        <Tabs.Screen name="Matches" component={MatchesScreen} />
+        <Tabs.Screen name="Trades" component={TradesScreen} />
+        <Tabs.Screen name="Profile" component={OwnProfileScreen} />
+      </Tabs.Navigator>
+      <OverlayHost />
+    </>
+  );
+}

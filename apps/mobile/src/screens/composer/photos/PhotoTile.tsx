@@ -1,0 +1,123 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Icon, type IconName } from "../../../components/Icon";
+import { Photo } from "../../../components/Photo";
+import { Tag } from "../../../components/Tag";
+import { Touchable, type TouchableProps } from "../../../components/Touchable";
+import { RADII } from "../../../theme/tokens";
+import { createStylesHook } from "../../../theme/useTheme";
+import type { ComposerPhoto } from "../composerValues";
+import type { UploadState } from "./usePhotoUploads";
+
+const TILE_SIZE = 96;
+
+interface PhotoTileProps {
+  photo: ComposerPhoto;
+  index: number;
+  uploadState: UploadState | undefined;
+  selected: boolean;
+  onPress(): void;
+  onRetry(): void;
+}
+
+export function PhotoTile({
+  photo,
+  index,
+  uploadState,
+  selected,
+  onPress,
+  onRetry,
+}: PhotoTileProps): ReactNode {
+  const styles = useStyles();
+  const photoName = `photo ${index + 1}`;
+  const percentage = Math.round((uploadState?.progress ?? 0) * 100);
+  const hasFailed = uploadState?.errorMessage !== undefined;
+
+  return (
+    <View>
+      <Touchable label={`Edit ${photoName}`} aria-expanded={selected} onPress={onPress}>
+        <Photo url={photo.uri} size={TILE_SIZE} style={selected && styles.selected} />
+        {index === 0 && (
+          <View style={styles.coverTag}>
+            <Tag tone="primary" label="Cover" />
+          </View>
+        )}
+      </Touchable>
+      {photo.url === null && !hasFailed && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={`Uploading ${photoName}`}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percentage}
+          style={styles.progressTrack}
+        >
+          <View style={[styles.progressBar, { width: `${percentage}%` }]} />
+        </View>
+      )}
+      {hasFailed && (
+        <Touchable label={`Retry ${photoName}`} onPress={onRetry} style={styles.retryButton}>
+          <Icon name="refresh" color="danger" size={16} />
+          <AppText variant="cardTitle" color="danger">
+            Retry
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function AddPhotoTile({
+  icon,
+  ...touchableProps
+}: TouchableProps & { icon: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...touchableProps} style={styles.addTile}>
+      <Icon name={icon} color="primary" size={26} />
+      <AppText variant="tag" color="primary" centered>
+        {touchableProps.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  selected: { borderWidth: 3, borderColor: colors.primary },
+  coverTag: { position: "absolute", top: 5, left: 5 },
+  progressTrack: {
+    position: "absolute",
+    left: 8,
+    right: 8,
+    bottom: 8,
+    padding: 2,
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.card,
+  },
+  progressBar: { minWidth: 4, height: 4, borderRadius: 2, backgroundColor: colors.primary },
+  retryButton: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    borderRadius: RADII.control,
+    backgroundColor: colors.dangerTint,
+  },
+  addTile: {
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: "center",
+    gap: 4,
+    padding: 4,
+    borderRadius: RADII.control,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+}));

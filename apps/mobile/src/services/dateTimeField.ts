@@ -1,0 +1,5 @@
+export interface DateTimeFieldProps {
+  label: string;
+  value: Date;
+  onChange(value: Date): void;
+}

@@ -1,0 +1,5 @@
+export interface PermissionService {
+  requestCameraPermission(): Promise<boolean>;
+  hasNotificationPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+}
