@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import type { ReceivedMail } from "../devApi";
+
+export interface Mailbox {
+  smtpUrl: string;
+  /** Oldest first. */
+  mails: ReceivedMail[];
+  close(): Promise<void>;
+}
+
+/** Starts an SMTP server on loopback that keeps every mail in memory. */
+export async function startMailbox(onMail?: (mail: ReceivedMail) => void): Promise<Mailbox> {
+  const mails: ReceivedMail[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject = "", text = "" }) => {
+        const mail = {
+          to: session.envelope.rcptTo.map(({ address }) => address).join(", "),
+          subject,
+          text,
+        };
+        mails.push(mail);
+        onMail?.(mail);
+        callback();
+      }, callback);
+    },
+  });
+  const listener = smtpServer.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  const { port } = listener.address() as AddressInfo;
+  return {
+    smtpUrl: `smtp://127.0.0.1:${port}`,
+    mails,
+    close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+  };
+}
