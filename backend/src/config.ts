@@ -8,6 +8,8 @@ export interface Config {
   publicUrl: string;
   dataDirectory: string;
   modelDirectory: string;
+  /** Model files are downloaded from `${modelBaseUrl}/REPOSITORY/COMMIT/PATH`. */
+  modelBaseUrl: string;
   smtpUrl: string;
   mailFrom: string;
   contactEmail: string;
@@ -73,6 +75,7 @@ const environmentSchema = object({
     .oneOf(LOG_LEVELS, createErrorMessage(`one of ${LOG_LEVELS.join(", ")}`))
     .default("info"),
   MODEL_DIR: string(),
+  MODEL_BASE_URL: createUrlSchema(["https:", "http:"]).default("https://raw.githubusercontent.com"),
   OLLAMA_URL: createUrlSchema(["http:", "https:"]).default("http://127.0.0.1:11434"),
   OLLAMA_MODEL: string(),
   IOS_APP_ID: string(),
@@ -119,6 +122,7 @@ export function loadConfig(environment: Record<string, string | undefined>): Con
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ""),
     dataDirectory,
     modelDirectory: path.resolve(variables.MODEL_DIR ?? path.join(dataDirectory, "models")),
+    modelBaseUrl: variables.MODEL_BASE_URL.replace(/\/+$/, ""),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     contactEmail: variables.CONTACT_EMAIL ?? variables.MAIL_FROM.replace(SENDER_PATTERN, "$1"),
