@@ -56,6 +56,8 @@ export function NativeAreaMap(props: AreaMapProps): ReactNode {
 
   return (
     <MapView
+      // Android reads userInterfaceStyle only when the map mounts.
+      key={scheme}
       ref={mapRef}
       accessibilityLabel={label}
       style={{ flex: 1 }}

@@ -1,5 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from "expo-image-manipulator";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -10,6 +15,19 @@ import type { PhotoService } from "../src/services/photos";
 const JPEG_QUALITY = 0.85;
 // JPEG would turn transparent pixels black, so these stay PNG; the server flattens them on white.
 const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp", "image/gif"];
+
+async function renderWithinLongEdge(
+  context: ImageManipulatorContext,
+  longEdgePx: number,
+): Promise<ImageRef> {
+  // The decoded image is upright; the picker's own dimensions may ignore the EXIF orientation.
+  const fullSizeImage = await context.renderAsync();
+  const { width, height } = fullSizeImage;
+  if (Math.max(width, height) <= longEdgePx) return fullSizeImage;
+  fullSizeImage.release();
+  context.resize(width >= height ? { width: longEdgePx } : { height: longEdgePx });
+  return context.renderAsync();
+}
 
 export const devicePhotos: PhotoService = {
   async pickPhotos(source, maxCount) {
@@ -31,20 +49,18 @@ export const devicePhotos: PhotoService = {
   },
 
   async resizePhoto({ uri, mimeType = "" }, longEdgePx) {
-    const context = ImageManipulator.manipulate(uri);
-    // The decoded image is upright; the picker's own dimensions may ignore the EXIF orientation.
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > longEdgePx) {
-      context.resize(image.width >= image.height ? { width: longEdgePx } : { height: longEdgePx });
-      const fullSizeImage = image;
-      image = await context.renderAsync();
-      fullSizeImage.release();
-    }
     const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
-    const result = await image.saveAsync({ format, compress: JPEG_QUALITY });
-    image.release();
-    context.release();
-    return { uri: result.uri, fileName: `${randomUUID()}.${format}` };
+    const context = ImageManipulator.manipulate(uri);
+    let image: ImageRef | undefined;
+    try {
+      image = await renderWithinLongEdge(context, longEdgePx);
+      const result = await image.saveAsync({ format, compress: JPEG_QUALITY });
+      return { uri: result.uri, fileName: `${randomUUID()}.${format}` };
+    } finally {
+      // A decoded photo holds tens of megabytes of native memory until it is released.
+      image?.release();
+      context.release();
+    }
   },
 
   async createPhotoForm({ uri, fileName }) {

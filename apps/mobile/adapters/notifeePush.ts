@@ -5,15 +5,24 @@ import notifee, {
   type Notification,
 } from "@notifee/react-native";
 import { notificationTargetSchema, type NotificationTarget } from "@overfence/contract";
+import escapeHtml from "escape-html";
+import { Platform } from "react-native";
 import { requestNotifications } from "react-native-permissions";
 import type { PushService } from "../src/services/push";
+import { lightPalette } from "../src/theme/palettes";
 import { devicePermissions } from "./devicePermissions";
 
 const CHANNEL = {
   id: "activity",
   name: "Matches, trades and messages",
   importance: AndroidImportance.HIGH,
+  sound: "default",
 };
+
+/** On Android, Notifee parses the title and body as HTML, and both contain users' text. */
+function escapeNotificationText(text: string): string {
+  return Platform.OS === "android" ? escapeHtml(text) : text;
+}
 
 /** The only module that imports Notifee. */
 export function createNotifeePush(): PushService {
@@ -64,13 +73,18 @@ export function createNotifeePush(): PushService {
       await notifee.displayNotification({
         // A later notification about the same target replaces the earlier one.
         id: `${kind}.${targetId}`,
-        title,
-        body,
+        title: escapeNotificationText(title),
+        body: escapeNotificationText(body),
         data: { notificationId: id, kind, targetId },
         android: {
           channelId: await notifee.createChannel(CHANNEL),
           pressAction: { id: "default" },
+          // plugins/withNotificationIcon.ts generates this drawable.
+          smallIcon: "notification_icon",
+          color: lightPalette.primary,
+          showTimestamp: true,
         },
+        ios: { sound: "default" },
       });
     },
     clearNotifications: () => notifee.cancelAllNotifications(),

@@ -21,10 +21,13 @@ export function createPhoneServices(apiBaseUrl: string): Services {
   const { bugsnagApiKey, hasGoogleMapsKey } = Constants.expoConfig?.extra ?? {};
   // On Android, react-native-maps crashes when it is mounted without a Google key.
   const hasMapProvider = Platform.OS === "ios" || hasGoogleMapsKey;
+  // Bugsnag subscribes to NetInfo, and configuring NetInfo afterwards would remove its listeners.
+  const subscribeToNetwork = createNetworkSubscriber(apiBaseUrl);
+  const crashReporter = startBugsnag(bugsnagApiKey);
 
   return {
     apiBaseUrl,
-    crashReporter: startBugsnag(bugsnagApiKey),
+    crashReporter,
     dialogs: alertDialogs,
     draftStore: fileDraftStore,
     location: deviceLocation,
@@ -36,7 +39,7 @@ export function createPhoneServices(apiBaseUrl: string): Services {
     sessionStore: secureSessionStore,
     setNativeColorScheme: (preference) =>
       Appearance.setColorScheme(preference === "system" ? "unspecified" : preference),
-    subscribeToNetwork: createNetworkSubscriber(apiBaseUrl),
+    subscribeToNetwork,
     AreaMap: hasMapProvider ? NativeAreaMap : SvgAreaMap,
     DateTimeField: NativeDateTimeField,
   };

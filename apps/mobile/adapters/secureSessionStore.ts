@@ -1,5 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store";
 import type { SessionStore } from "../src/services/sessionStore";
 
 const TOKEN_KEY = "sessionToken";
@@ -17,7 +22,10 @@ export const secureSessionStore: SessionStore = {
     return token ? { token, userId } : null;
   },
   async writeSession({ token, userId }) {
-    await setItemAsync(TOKEN_KEY, token);
+    // By default the token is copied to backups, and unreadable when iOS launches the app while locked.
+    await setItemAsync(TOKEN_KEY, token, {
+      keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
     await AsyncStorage.setItem(USER_ID_KEY, userId);
   },
   async deleteSession() {

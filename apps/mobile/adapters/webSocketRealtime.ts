@@ -41,11 +41,13 @@ class ReconnectingSocket implements RealtimeConnection {
 
   close(): void {
     clearTimeout(this.timer);
-    if (!this.socket) return;
-    this.socket.onopen = null;
-    this.socket.onmessage = null;
-    this.socket.onclose = null;
-    this.socket.close();
+    const { socket } = this;
+    if (!socket) return;
+    // Android ignores close() during the handshake, so the socket may still open.
+    socket.onopen = () => socket.close();
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
     this.socket = null;
   }
 
