@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import path from "node:path";
 import { number, object, string, type InferType, type Message, type StringSchema } from "yup";
 
@@ -29,7 +30,10 @@ export interface PasskeyConfig {
 }
 
 const SENDER_PATTERN = /^(?:[^<>]*<)?([^\s<>@]+@[^\s<>@]+)>?$/;
-const FINGERPRINTS_PATTERN = /^(?:(?:[\dA-F]{2}:){31}[\dA-F]{2}(?:,|$))+$/i;
+const FINGERPRINTS_PATTERN = /^(?:(?:[\dA-F]{2}:){31}[\dA-F]{2}(?:\s*,\s*|$))+$/i;
+const IOS_APP_ID_PATTERN = /^[A-Z\d]+\.[\w.-]+$/;
+const LIST_SEPARATOR_PATTERN = /\s*,\s*/;
+const NAMED_ADDRESS_RANGES = ["loopback", "linklocal", "uniquelocal"];
 
 function createErrorMessage(expected: string): Message {
   return ({ path: name, originalValue }) =>
@@ -39,12 +43,20 @@ function createErrorMessage(expected: string): Message {
 function createUrlSchema(protocols: string[]): StringSchema {
   // The message omits the value, which may contain a password.
   const message: Message = ({ path: name }) =>
-    `Invalid ${name}: expected a URL with protocol ${protocols.join(" or ")}`;
-  return string().test(
-    "url",
-    message,
-    (value) => value === undefined || protocols.includes(URL.parse(value)?.protocol ?? ""),
-  );
+    `Invalid ${name}: expected a URL with a host and protocol ${protocols.join(" or ")}`;
+  return string().test("url", message, (value) => {
+    if (value === undefined) return true;
+    const url = URL.parse(value);
+    return url !== null && url.hostname !== "" && protocols.includes(url.protocol);
+  });
+}
+
+/** Stricter than Fastify, which reads the hop count "1" as the address 0.0.0.1. */
+function isAddressRange(range: string): boolean {
+  if (NAMED_ADDRESS_RANGES.includes(range)) return true;
+  const [, address = "", prefixLength = "1"] = range.match(/^([^/]+)(?:\/([1-9]\d*))?$/) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
 }
 
 const MISSING_MESSAGE = "Missing environment variable ${path}";
@@ -70,7 +82,15 @@ const environmentSchema = object({
     .uppercase()
     .oneOf(Intl.supportedValuesOf("currency"), createErrorMessage("an ISO 4217 code"))
     .default("USD"),
-  TRUST_PROXY: string().default("loopback"),
+  TRUST_PROXY: string()
+    .default("loopback")
+    .test(
+      "addressRanges",
+      createErrorMessage(
+        `a list of IP addresses, CIDR ranges or ${NAMED_ADDRESS_RANGES.join(", ")}`,
+      ),
+      (value) => value.split(LIST_SEPARATOR_PATTERN).every(isAddressRange),
+    ),
   LOG_LEVEL: string()
     .oneOf(LOG_LEVELS, createErrorMessage(`one of ${LOG_LEVELS.join(", ")}`))
     .default("info"),
@@ -78,7 +98,9 @@ const environmentSchema = object({
   MODEL_BASE_URL: createUrlSchema(["https:", "http:"]).default("https://raw.githubusercontent.com"),
   OLLAMA_URL: createUrlSchema(["http:", "https:"]).default("http://127.0.0.1:11434"),
   OLLAMA_MODEL: string(),
-  IOS_APP_ID: string(),
+  IOS_APP_ID: string().matches(IOS_APP_ID_PATTERN, {
+    message: createErrorMessage("TEAM_ID.BUNDLE_ID, such as A1B2C3D4E5.app.overfence"),
+  }),
   ANDROID_PACKAGE_NAME: string().default("app.overfence"),
   ANDROID_CERT_FINGERPRINTS: string()
     .uppercase()
@@ -87,11 +109,14 @@ const environmentSchema = object({
     }),
 });
 
+export const VARIABLE_NAMES = Object.keys(environmentSchema.fields);
+
 type Variables = InferType<typeof environmentSchema>;
 
 function createPasskeyConfig(variables: Variables): PasskeyConfig {
   const publicUrl = new URL(variables.PUBLIC_URL);
-  const androidFingerprints = variables.ANDROID_CERT_FINGERPRINTS?.split(",").filter(Boolean) ?? [];
+  const androidFingerprints =
+    variables.ANDROID_CERT_FINGERPRINTS?.split(LIST_SEPARATOR_PATTERN).filter(Boolean) ?? [];
   const androidOrigins = androidFingerprints.map((fingerprint) => {
     const digest = Buffer.from(fingerprint.replaceAll(":", ""), "hex");
     return `android:apk-key-hash:${digest.toString("base64url")}`;
@@ -107,10 +132,7 @@ function createPasskeyConfig(variables: Variables): PasskeyConfig {
 
 /** Throws a ValidationError that names every missing or invalid variable. Empty means unset. */
 export function loadConfig(environment: Record<string, string | undefined>): Config {
-  const entries = Object.keys(environmentSchema.fields).map((name) => [
-    name,
-    environment[name]?.trim() || undefined,
-  ]);
+  const entries = VARIABLE_NAMES.map((name) => [name, environment[name]?.trim() || undefined]);
   const variables = environmentSchema.validateSync(Object.fromEntries(entries), {
     abortEarly: false,
   });

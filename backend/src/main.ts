@@ -2,10 +2,13 @@ import { createDraftGenerator } from "./adapters/createDraftGenerator";
 import { createSmtpMailer } from "./adapters/smtpMailer";
 import { buildApp } from "./app";
 import { loadConfig } from "./config";
+import { OWNER_ONLY_UMASK } from "./paths";
 import { exitWithError } from "./platform/exitWithError";
 import { createLogger } from "./platform/logger";
 import { systemClock } from "./platform/time";
 import { startServer } from "./startServer";
+
+process.umask(OWNER_ONLY_UMASK);
 
 try {
   const config = loadConfig(process.env);

@@ -1,6 +1,6 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import type { Database as SqliteConnection } from "better-sqlite3";
+import SqliteConnection from "better-sqlite3";
 
 export interface Migration {
   version: number;
@@ -9,7 +9,7 @@ export interface Migration {
 
 /** Returns the migrations after the database's `user_version`. Throws when it is newer than all. */
 export function listPendingMigrations(
-  connection: SqliteConnection,
+  connection: SqliteConnection.Database,
   directory: string,
 ): Migration[] {
   const migrations = readdirSync(directory)
@@ -30,8 +30,22 @@ export function listPendingMigrations(
   return migrations.filter(({ version }) => version > schemaVersion);
 }
 
+/**
+ * Throws when a crashed server of a newer version left its WAL beside `filePath`. The connection
+ * is read-only, because closing a writable one would checkpoint that WAL into the database.
+ */
+export function checkUncheckpointedVersion(filePath: string, directory: string): void {
+  if (!existsSync(`${filePath}-wal`)) return;
+  const connection = new SqliteConnection(filePath, { readonly: true });
+  try {
+    listPendingMigrations(connection, directory);
+  } finally {
+    connection.close();
+  }
+}
+
 export function applyMigration(
-  connection: SqliteConnection,
+  connection: SqliteConnection.Database,
   { version, filePath }: Migration,
 ): void {
   const runMigration = connection.transaction(() => {

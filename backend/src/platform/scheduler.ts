@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyInstance } from "fastify";
 
 export type Job = () => void | Promise<void>;
 
 const JOB_INTERVAL_MS = 30_000;
+// A job that is still running after this time resumes from the database at the next start.
+const JOB_SHUTDOWN_TIMEOUT_MS = 3000;
 
 /** Runs each job when `app` starts listening and then at an interval, never overlapping itself. */
 export function scheduleJobs(app: FastifyInstance, jobs: Record<string, Job>): void {
@@ -24,8 +27,10 @@ export function scheduleJobs(app: FastifyInstance, jobs: Record<string, Job>): v
     startIdleJobs();
     timer = setInterval(startIdleJobs, JOB_INTERVAL_MS);
   });
-  app.addHook("preClose", async () => {
-    clearInterval(timer);
-    await Promise.all(runningJobs.values());
+  app.addHook("preClose", async () => clearInterval(timer));
+  // onClose hooks run in reverse order, so this one precedes the closing of the database.
+  app.addHook("onClose", async () => {
+    const timeout = sleep(JOB_SHUTDOWN_TIMEOUT_MS, undefined, { ref: false });
+    await Promise.race([Promise.all(runningJobs.values()), timeout]);
   });
 }

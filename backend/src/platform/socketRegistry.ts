@@ -1,5 +1,6 @@
 import type { WebSocket } from "@fastify/websocket";
 import type { ServerEvent } from "@overfence/contract";
+import { MINUTE_MS } from "./time";
 
 interface Connection {
   socket: WebSocket;
@@ -9,6 +10,8 @@ interface Connection {
 
 const MAX_BUFFERED_BYTES = 512 * 1024;
 const MAX_CONNECTIONS_PER_USER = 20;
+// Far above the message limit, which answers each frame and so does not bound a flood's cost.
+const MAX_FRAMES_PER_USER_PER_MINUTE = 3000;
 
 /** Terminates a client that has stopped reading. It fetches what it missed when it reconnects. */
 export function sendFrame(socket: WebSocket, event: ServerEvent): void {
@@ -21,6 +24,8 @@ export function sendFrame(socket: WebSocket, event: ServerEvent): void {
 
 export class SocketRegistry {
   private readonly connectionsByUser = new Map<string, Connection[]>();
+  private readonly frameCountsByUser = new Map<string, number>();
+  private frameWindowStartMs = performance.now();
 
   addSocket(userId: string, tokenHash: string, socket: WebSocket): void {
     const connection: Connection = { socket, tokenHash, awaitingPong: false };
@@ -28,6 +33,11 @@ export class SocketRegistry {
     previousConnections.at(-MAX_CONNECTIONS_PER_USER)?.socket.terminate();
     this.connectionsByUser.set(userId, [...previousConnections, connection]);
 
+    for (const frameEvent of ["message", "ping", "pong"]) {
+      socket.on(frameEvent, () => {
+        if (this.countFrame(userId) > MAX_FRAMES_PER_USER_PER_MINUTE) socket.terminate();
+      });
+    }
     socket.on("pong", () => {
       connection.awaitingPong = false;
     });
@@ -56,6 +66,17 @@ export class SocketRegistry {
         connection.socket.ping();
       }
     }
+  }
+
+  /** Synchronous, unlike the rate limiter, because one TCP read can hold thousands of frames. */
+  private countFrame(userId: string): number {
+    if (performance.now() - this.frameWindowStartMs > MINUTE_MS) {
+      this.frameCountsByUser.clear();
+      this.frameWindowStartMs = performance.now();
+    }
+    const frameCount = (this.frameCountsByUser.get(userId) ?? 0) + 1;
+    this.frameCountsByUser.set(userId, frameCount);
+    return frameCount;
   }
 
   private getConnections(userId: string): Connection[] {
