@@ -33,7 +33,7 @@ export const NEIGHBOURS = {
     ["Wireless headphones", "electronics", "like_new", "headphone", "Boxed, with the charging cable."],
     ["Walking boots, size 9", "clothing", "good", "hiking-boot", "Waterproof. Worn for one season."],
   ] },
-  priya: { displayName: "Priya", lat: 51.56, lng: -0.05, lookingFor: "Kitchen things or board games", listings: [
+  priya: { displayName: "Priya", lat: 51.55, lng: -0.06, lookingFor: "Kitchen things or board games", listings: [
     ["Rubber plant in a pot", "home", "good", "potted-plant", "It has outgrown our windowsill."],
     ["Film camera", "electronics", "good", "camera", "35 mm, with a 50 mm lens. The light meter works."],
     ["Two-seat sofa", "furniture", "fair", "couch-and-lamp", "Comfortable, a little faded. You'll need a van."],
@@ -47,7 +47,7 @@ export const NEIGHBOURS = {
     ["Shelves put up", "skills", "n/a", "hammer-and-wrench", "I bring the drill and the wall plugs."],
     ["Kitchen radio", "electronics", "good", "radio", "FM and DAB. Runs on mains or batteries."],
   ] },
-  amara: { displayName: "Amara", lat: 51.56, lng: -0.08, lookingFor: "Children's things", listings: [
+  amara: { displayName: "Amara", lat: 51.55, lng: -0.06, lookingFor: "Children's things", listings: [
     ["Summer dress, size 12", "clothing", "like_new", "dress", "Cotton, with pockets."],
     ["Violin, three-quarter size", "music", "good", "violin", "With a bow and a case."],
     ["Clothes mending", "skills", "n/a", "sewing-needle", "Hems, zips and patches."],

@@ -56,7 +56,7 @@ async function publishSeedListing(
     lookingFor,
     photoUrls: [url],
   });
-  user.listingIds.push(id);
+  user.listingIds.unshift(id);
 }
 
 async function createNeighbour(
@@ -65,7 +65,8 @@ async function createNeighbour(
 ): Promise<SeedUser> {
   const user = signInSeedUser(app, `${profile.displayName.toLowerCase()}@example.com`);
   await user.sendRequest("PATCH", "/me", { ...profile, acceptedRules: true, showSaves: true });
-  for (const listing of listings) await publishSeedListing(user, listing, lookingFor);
+  // Publishing in reverse makes the first listing the newest, so it leads in Discover.
+  for (const listing of listings.toReversed()) await publishSeedListing(user, listing, lookingFor);
   await user.sendRequest("POST", "/badges/first_listing/celebrated");
   return user;
 }

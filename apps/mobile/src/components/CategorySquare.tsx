@@ -1,6 +1,6 @@
 import type { Category } from "@overfence/contract";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { CATEGORY_STYLES } from "../format/listings";
 import { RADII } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
@@ -11,10 +11,16 @@ import { Touchable } from "./Touchable";
 interface CategorySquareProps {
   category: Category;
   selected: boolean;
+  style?: ViewStyle;
   onPress(): void;
 }
 
-export function CategorySquare({ category, selected, onPress }: CategorySquareProps): ReactNode {
+export function CategorySquare({
+  category,
+  selected,
+  style,
+  onPress,
+}: CategorySquareProps): ReactNode {
   const { colors } = useTheme();
   const { label, icon, tone } = CATEGORY_STYLES[category];
   return (
@@ -23,7 +29,7 @@ export function CategorySquare({ category, selected, onPress }: CategorySquarePr
       label={label}
       aria-checked={selected}
       onPress={onPress}
-      style={styles.square}
+      style={[styles.square, style]}
     >
       <View style={[styles.ring, selected && { borderColor: colors[tone] }]}>
         <IconTile name={icon} tone={tone} size={44} />

@@ -34,7 +34,13 @@ export function Chip({ label, selected, onPress }: ChipProps): ReactNode {
 /** A wrapping row of chips. With `label`, it is a radio group. */
 export function ChipRow({ label, children }: { label?: string; children: ReactNode }): ReactNode {
   return (
-    <Row role={label ? "radiogroup" : undefined} aria-label={label} wrap style={{ rowGap: 0 }}>
+    <Row
+      role={label ? "radiogroup" : undefined}
+      aria-label={label}
+      wrap
+      gap={6}
+      style={{ rowGap: 0 }}
+    >
       {children}
     </Row>
   );
@@ -44,7 +50,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   target: { maxWidth: "100%" },
   chip: {
     minHeight: 34,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
+    justifyContent: "center",
     borderRadius: RADII.capsule,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -38,7 +38,7 @@ export function ListingRow({ listing, isOwnListing }: ListingRowProps): ReactNod
             style={!isActive && styles.unavailable}
           />
           <Column fill gap={5} style={!isOwnListing && styles.besideHeart}>
-            <AppText variant="row" color={isActive ? "heading" : "secondary"} numberOfLines={2}>
+            <AppText variant="row" color={isActive ? "heading" : "secondary"} numberOfLines={3}>
               {listing.title}
             </AppText>
             <AppText variant="meta">{CATEGORY_STYLES[listing.category].label}</AppText>

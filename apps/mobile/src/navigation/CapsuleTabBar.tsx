@@ -46,6 +46,11 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps):
       style={[styles.frame, { paddingBottom: Math.max(insets.bottom, 10) }]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
+      <LinearGradient
+        colors={[colors.transparentCanvas, colors.canvas]}
+        locations={[0, 0.5]}
+        style={styles.backdrop}
+      />
       <Row
         gap={4}
         style={[
@@ -80,10 +85,12 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps):
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: "absolute", inset: 0, pointerEvents: "none" },
   frame: {
     position: "absolute",
-    left: GUTTER,
-    right: GUTTER,
+    left: 0,
+    right: 0,
+    paddingHorizontal: GUTTER,
     bottom: 0,
     paddingTop: 10,
     pointerEvents: "box-none",

@@ -1,8 +1,11 @@
 import type { BadgeCode } from "@overfence/contract";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { BadgeEmblem } from "../components/artwork/BadgeEmblem";
 import { Button } from "../components/Button";
 import { BADGE_STYLES } from "../format/badges";
+import { RADII } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
 import { CelebrationCard } from "./CelebrationCard";
 
 interface BadgeCelebrationProps {
@@ -11,10 +14,15 @@ interface BadgeCelebrationProps {
 }
 
 export function BadgeCelebration({ code, onDismiss }: BadgeCelebrationProps): ReactNode {
+  const { colors } = useTheme();
   const { label, congratulation } = BADGE_STYLES[code];
   return (
     <CelebrationCard
-      artwork={<BadgeEmblem code={code} size={140} />}
+      artwork={
+        <View style={{ padding: 18, borderRadius: RADII.capsule, backgroundColor: colors.card }}>
+          <BadgeEmblem code={code} size={112} />
+        </View>
+      }
       title={`New badge: ${label}`}
       text={congratulation}
     >

@@ -1,5 +1,6 @@
 export const lightPalette = {
   canvas: "#F7F8FA",
+  transparentCanvas: "#F7F8FA00",
   card: "#FFFFFF",
   raised: "#FFFFFF",
   fill: "#F3F4F6",
@@ -38,6 +39,7 @@ export type Tone = "primary" | "secondary" | "danger" | "warning" | "blue" | "or
 
 export const darkPalette: Palette = {
   canvas: "#0B1219",
+  transparentCanvas: "#0B121900",
   card: "#151E27",
   raised: "#1D2833",
   fill: "#232F3B",

@@ -3,10 +3,10 @@ import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import type { AreaMapProps, MapPin } from "../../services/map";
 import { MIN_TARGET_SIZE, RADII } from "../../theme/tokens";
 import { createStylesHook } from "../../theme/useTheme";
-import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Touchable } from "../Touchable";
 import { createMapProjection, type MapSize } from "./mapProjection";
+import { PinMarker } from "./PinMarker";
 import { SvgMapLayer } from "./SvgMapLayer";
 
 const MAX_ZOOM = 16;
@@ -26,7 +26,10 @@ export function SvgAreaMap(props: AreaMapProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<MapSize>({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(1);
-  const projection = createMapProjection(center, visibleRadiusKm / zoom, size);
+  // The map cannot be panned, so zooming in follows the selected pin.
+  const selectedPin = pins.find(({ id }) => id === selectedPinId);
+  const focusPoint = zoom > 1 && selectedPin ? selectedPin : center;
+  const projection = createMapProjection(focusPoint, visibleRadiusKm / zoom, size);
 
   function handleRelease({ nativeEvent }: GestureResponderEvent): void {
     onPointPress?.(
@@ -42,9 +45,7 @@ export function SvgAreaMap(props: AreaMapProps): ReactNode {
       top: y - MIN_TARGET_SIZE,
       zIndex: isSelected ? 1 : 0,
     };
-    const icon = (
-      <Icon name="location" color={isSelected ? "heart" : "primary"} size={isSelected ? 38 : 28} />
-    );
+    const icon = <PinMarker selected={isSelected} />;
     return onPinPress ? (
       <Touchable
         key={pin.id}

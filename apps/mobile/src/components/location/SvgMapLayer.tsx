@@ -17,6 +17,7 @@ interface PlaceLabel extends ScreenPoint {
   name: string;
 }
 
+const GRID_SPACING = 40;
 const LABEL_WIDTH = 96;
 const LABEL_HEIGHT = 28;
 const SCALE_STEPS_KM = [20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
@@ -38,10 +39,18 @@ function layoutLabels(places: Place[], projection: MapProjection): PlaceLabel[] 
   return labels;
 }
 
-/** Draws the circle, the place names and the scale bar. */
+function createGridPath({ width, height }: MapProjection): string {
+  let path = "";
+  for (let x = GRID_SPACING / 2; x < width; x += GRID_SPACING) path += `M${x} 0V${height}`;
+  for (let y = GRID_SPACING / 2; y < height; y += GRID_SPACING) path += `M0 ${y}H${width}`;
+  return path;
+}
+
+/** Draws the grid, the circle, the place names and the scale bar. */
 export function SvgMapLayer({ center, circleRadiusKm, projection }: SvgMapLayerProps): ReactNode {
   const { colors } = useTheme();
   const { width, height, pointsPerKm } = projection;
+  const circleCenter = projection.convertToScreen(center);
   const labels = layoutLabels(useNearbyPlaces(center), projection);
   const scaleKm =
     width > MIN_WIDTH_FOR_SCALE
@@ -51,10 +60,11 @@ export function SvgMapLayer({ center, circleRadiusKm, projection }: SvgMapLayerP
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width={width} height={height}>
+        <Path d={createGridPath(projection)} stroke={colors.card} strokeWidth={1.5} />
         {circleRadiusKm !== undefined && (
           <Circle
-            cx={width / 2}
-            cy={height / 2}
+            cx={circleCenter.x}
+            cy={circleCenter.y}
             r={circleRadiusKm * pointsPerKm}
             fill={colors.mapArea}
             stroke={colors.primary}

@@ -85,13 +85,14 @@ export function DetailFields({ form }: { form: ComposerForm }): ReactNode {
           <AppText variant="row">Category</AppText>
           <DraftedTag form={form} name="category" />
         </Row>
-        <Row role="radiogroup" aria-label="Category" gap={5} wrap>
+        <Row role="radiogroup" aria-label="Category" gap={0} wrap style={{ rowGap: 6 }}>
           {CATEGORIES.map((option) => (
             <CategorySquare
               key={option}
               category={option}
               selected={option === category.value}
               onPress={() => category.onChange(option)}
+              style={{ flexBasis: "20%", minWidth: 68 }}
             />
           ))}
         </Row>

@@ -9,7 +9,7 @@ import { discoverFiltersAtom } from "../../state/discoverFilters";
 import { GUTTER } from "../../theme/tokens";
 
 const TYPE_OPTIONS: { label: string; type?: ListingType }[] = [
-  { label: "Everything" },
+  { label: "All" },
   { label: "Items only", type: "item" },
   { label: "Skills only", type: "skill" },
 ];

@@ -40,7 +40,9 @@ export function ProfileSummary(): ReactNode {
       >
         <UserAvatar user={user} size={82} />
         <Column fill gap={4}>
-          <AppText variant="detailTitle">{user.displayName}</AppText>
+          <AppText variant="detailTitle" numberOfLines={2} adjustsFontSizeToFit>
+            {user.displayName}
+          </AppText>
           <AppText variant="meta">{user.areaLabel}</AppText>
           <Button
             variant="outlined"

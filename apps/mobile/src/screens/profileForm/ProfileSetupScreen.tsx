@@ -62,7 +62,7 @@ export function ProfileSetupScreen(): ReactNode {
       }
     >
       <FormProvider {...form}>
-        <Card style={{ padding: 18, borderRadius: RADII.sheet }}>
+        <Card style={{ borderRadius: RADII.sheet }}>
           <IdentityFields />
           <SectionTitle>Home area</SectionTitle>
           <HomeAreaField />

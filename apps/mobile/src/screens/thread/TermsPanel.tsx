@@ -66,7 +66,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: "52%",
+    maxHeight: "56%",
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.hairline,

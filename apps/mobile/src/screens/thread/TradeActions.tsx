@@ -43,35 +43,39 @@ export function TradeActions({ trade }: { trade: Trade }): ReactNode {
   return (
     <Row wrap>
       {actions.includes("accept") && (
-        <Button
-          {...buttonProps}
-          label="Accept"
-          busy={acceptance.isPending}
-          onPress={() => acceptance.mutate({ params, body })}
-        />
-      )}
-      {actions.includes("counter") && (
-        <Button
-          {...buttonProps}
-          variant="tinted"
-          label="Counter"
-          onPress={() =>
-            navigation.navigate("Offer", {
-              trade,
-              counterpart: trade.counterpart,
-              terms: getViewerTerms(trade, viewerId),
-            })
-          }
-        />
-      )}
-      {actions.includes("decline") && (
-        <Button
-          {...buttonProps}
-          variant="danger"
-          label="Decline"
-          busy={rejection.isPending}
-          onPress={() => confirmClosing("Decline offer", () => rejection.mutate({ params, body }))}
-        />
+        <Row wrap style={{ width: "100%" }}>
+          <Button
+            {...buttonProps}
+            label="Accept"
+            busy={acceptance.isPending}
+            onPress={() => acceptance.mutate({ params, body })}
+          />
+          {actions.includes("counter") && (
+            <Button
+              {...buttonProps}
+              variant="tinted"
+              label="Counter"
+              onPress={() =>
+                navigation.navigate("Offer", {
+                  trade,
+                  counterpart: trade.counterpart,
+                  terms: getViewerTerms(trade, viewerId),
+                })
+              }
+            />
+          )}
+          {actions.includes("decline") && (
+            <Button
+              {...buttonProps}
+              variant="danger"
+              label="Decline"
+              busy={rejection.isPending}
+              onPress={() =>
+                confirmClosing("Decline offer", () => rejection.mutate({ params, body }))
+              }
+            />
+          )}
+        </Row>
       )}
       {actions.includes("complete") && (
         <Button

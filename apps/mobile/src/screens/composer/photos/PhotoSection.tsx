@@ -9,8 +9,9 @@ import { Column, Row } from "../../../components/Flex";
 import { FieldError } from "../../../components/TextField";
 import { useServices } from "../../../services/services";
 import { setFormValues, type ComposerForm } from "../useComposerForm";
+import { AddPhotoButtons } from "./AddPhotoButtons";
 import { PhotoActions } from "./PhotoActions";
-import { AddPhotoTile, PhotoTile } from "./PhotoTile";
+import { PhotoTile } from "./PhotoTile";
 import { usePhotoImport, type DraftPersistence } from "./usePhotoImport";
 import type { PhotoUploads } from "./usePhotoUploads";
 
@@ -31,7 +32,6 @@ export function PhotoSection({ form, uploads, persistence }: PhotoSectionProps):
   const uploadError = photos
     .map(({ fileName }) => uploads.statesByFileName[fileName]?.errorMessage)
     .find(Boolean);
-  const addTileProps = { disabled: awaitingPicker, style: photos.length === 0 && { flex: 1 } };
 
   return (
     <Column>
@@ -57,20 +57,11 @@ export function PhotoSection({ form, uploads, persistence }: PhotoSectionProps):
           />
         ))}
         {photos.length < MAX_PHOTO_COUNT && (
-          <>
-            <AddPhotoTile
-              {...addTileProps}
-              icon="camera"
-              label="Take photo"
-              onPress={() => addPhotos("camera")}
-            />
-            <AddPhotoTile
-              {...addTileProps}
-              icon="images"
-              label="Choose photos"
-              onPress={() => addPhotos("library")}
-            />
-          </>
+          <AddPhotoButtons
+            compact={photos.length > 0}
+            disabled={awaitingPicker}
+            onPress={addPhotos}
+          />
         )}
       </Row>
       {selectedPhoto && (

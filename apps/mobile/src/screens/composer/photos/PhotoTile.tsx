@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { Icon, type IconName } from "../../../components/Icon";
+import { Icon } from "../../../components/Icon";
 import { Photo } from "../../../components/Photo";
 import { Tag } from "../../../components/Tag";
-import { Touchable, type TouchableProps } from "../../../components/Touchable";
+import { Touchable } from "../../../components/Touchable";
 import { RADII } from "../../../theme/tokens";
 import { createStylesHook } from "../../../theme/useTheme";
 import type { ComposerPhoto } from "../composerValues";
@@ -69,21 +69,6 @@ export function PhotoTile({
   );
 }
 
-export function AddPhotoTile({
-  icon,
-  ...touchableProps
-}: TouchableProps & { icon: IconName }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable {...touchableProps} style={styles.addTile}>
-      <Icon name={icon} color="primary" size={26} />
-      <AppText variant="tag" color="primary" centered>
-        {touchableProps.label}
-      </AppText>
-    </Touchable>
-  );
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
   selected: { borderWidth: 3, borderColor: colors.primary },
   coverTag: { position: "absolute", top: 5, left: 5 },
@@ -107,17 +92,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: 4,
     borderRadius: RADII.control,
     backgroundColor: colors.dangerTint,
-  },
-  addTile: {
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    alignItems: "center",
-    gap: 4,
-    padding: 4,
-    borderRadius: RADII.control,
-    borderWidth: 1.5,
-    borderStyle: "dashed",
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
   },
 }));
