@@ -14,7 +14,10 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  testDir: "test/e2e",
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screenshots", testDir: "test/screenshots", testMatch: "captureScreens.ts" },
+  ],
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { renderPicture } from "../../../dev/server/seed/pictures";
 
 export function getButton(page, name) {
@@ -21,10 +22,35 @@ export function openTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }
 
+export async function openThread(page, counterpartName) {
+  await openTab(page, "Trades");
+  await pressButton(page, new RegExp(`^${counterpartName},`));
+}
+
+/** Waits until nothing is loading, unless `isLoading` is the expected state, and images are decoded. */
+export async function waitForStableScreen(page, { isLoading = false } = {}) {
+  // Lists measure their rows over a few frames, and offer no event for it.
+  await page.waitForTimeout(200);
+  if (!isLoading) await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) =>
+        image.complete ||
+        !image.checkVisibility() ||
+        image.getBoundingClientRect().top > innerHeight ||
+        image.getBoundingClientRect().left > innerWidth,
+    ),
+  );
+}
+
 export async function signInWithCode(page, server, email) {
   await pressButton(page, "Continue with e-mail");
   await getField(page, "E-mail address").fill(email);
   await pressButton(page, "Send code");
+  await submitEmailCode(page, server, email);
+}
+
+export async function submitEmailCode(page, server, email) {
   await getField(page, "Code").waitFor();
   const [code] = server.mailbox.mails.findLast(({ to }) => to === email).text.match(/\d{6}/);
   await getField(page, "Code").fill(code);

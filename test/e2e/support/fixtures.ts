@@ -36,12 +36,14 @@ export const test = baseTest.extend({
     await server.dispose();
   },
 
-  /** `openApp(user?, contextOptions?)` opens the app on a new device. A console error fails the test. */
-  openApp: async ({ browser, previewUrl, server }, runTest) => {
+  safeAreaInsets: [{}, { option: true }],
+
+  /** `openApp(user?, {preparePage}?)` opens the app on a new device. A console error fails the test. */
+  openApp: async ({ browser, previewUrl, server, safeAreaInsets }, runTest) => {
     const contexts = [];
     const errors = [];
-    await runTest(async (user, contextOptions) => {
-      const context = await browser.newContext(contextOptions);
+    await runTest(async (user, { preparePage } = {}) => {
+      const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => errors.push(error.stack));
@@ -49,6 +51,9 @@ export const test = baseTest.extend({
         if (message.type() === "error" && !NETWORK_ERROR_PATTERN.test(message.text()))
           errors.push(message.text());
       });
+      const devtools = await context.newCDPSession(page);
+      await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets: safeAreaInsets });
+      await preparePage?.(page, devtools);
       if (user) {
         await page.goto(`${previewUrl}/metadata.json`);
         await page.evaluate(
