@@ -31,7 +31,7 @@ test("a passkey added after sign-up signs in without typing", async ({ server, o
   await getText(page, "Passkey added.").waitFor();
   await openTab(page, "Profile");
   await pressButton(page, "Settings");
-  await pressButton(page, "Sign out");
+  await pressButton(page, /^Sign out/);
 
   await pressButton(page, "Sign in with a passkey");
 

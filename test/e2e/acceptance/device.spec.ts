@@ -1,10 +1,12 @@
 import { expect } from "@playwright/test";
 import sharp from "sharp";
-import { darkPalette, lightPalette } from "../../../apps/mobile/src/theme/palettes";
 import { createUser } from "../../server/clients";
 import { createProposedTrade } from "../../server/scenarios";
 import { getButton, getField, getText, openTab, openThread, pressButton } from "../support/actions";
 import { test } from "../support/fixtures";
+
+const LIGHT_CANVAS_COLOR = "#F7F8FA";
+const DARK_CANVAS_COLOR = "#0B1219";
 
 /** Returns the rendered colour of the screen's left gutter. */
 async function readCanvasColor(page) {
@@ -35,17 +37,17 @@ test("Appearance", async ({ server, openApp }) => {
   const page = await openApp(await createUser(server));
   await openTab(page, "Profile");
   await pressButton(page, "Settings");
-  expect(await readCanvasColor(page)).toBe(lightPalette.canvas);
+  expect(await readCanvasColor(page)).toBe(LIGHT_CANVAS_COLOR);
 
   await page.getByRole("radio", { name: "Dark" }).click();
 
-  expect(await readCanvasColor(page)).toBe(darkPalette.canvas);
+  expect(await readCanvasColor(page)).toBe(DARK_CANVAS_COLOR);
   await pressButton(page, "Back");
   for (const tabName of ["Discover", "Matches", "Trades", "Profile"]) {
     await openTab(page, tabName);
-    expect(await readCanvasColor(page)).toBe(darkPalette.canvas);
+    expect(await readCanvasColor(page)).toBe(DARK_CANVAS_COLOR);
   }
   await page.reload();
   await getButton(page, "List something").waitFor();
-  expect(await readCanvasColor(page)).toBe(darkPalette.canvas);
+  expect(await readCanvasColor(page)).toBe(DARK_CANVAS_COLOR);
 });

@@ -31,6 +31,7 @@ test("Accept cancels overlapping trades", async ({ server, openApp }) => {
   const { ben, guitar } = await createProposedTrade(server);
   const cleo = await createUser(server, { displayName: "Cleo" });
   await proposeSwap(cleo, await publishTestListing(cleo, { title: "Tent" }), guitar);
+  await cleo.post("/badges/first_listing/celebrated");
   const benPage = await openApp(ben);
   const cleoPage = await openApp(cleo);
   await openThread(cleoPage, "Ben");

@@ -128,7 +128,7 @@ async function visitAccountScreens(fixtures) {
   await pressButton(page, "Settings");
   await inspect(page, "settings");
   for (const screenTitle of ["Area and radius", "Moderation Queue", "Passkeys", "Blocked users"]) {
-    await pressButton(page, screenTitle);
+    await pressButton(page, new RegExp(`^${screenTitle}`));
     await inspect(page, screenTitle.toLowerCase().replaceAll(" ", "-"));
     await pressButton(page, "Back");
   }

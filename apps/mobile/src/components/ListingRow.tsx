@@ -20,6 +20,7 @@ interface ListingRowProps {
 export function ListingRow({ listing, isOwnListing }: ListingRowProps): ReactNode {
   const navigation = useNavigation();
   const isActive = listing.status === "active";
+  const categoryLabel = CATEGORY_STYLES[listing.category].label;
   const showsStatus = isOwnListing || !isActive;
   const detailLabel = showsStatus
     ? STATUS_STYLES[listing.status].label
@@ -28,7 +29,7 @@ export function ListingRow({ listing, isOwnListing }: ListingRowProps): ReactNod
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${listing.title}, ${detailLabel}`}
+        label={`${listing.title}, ${categoryLabel}, ${detailLabel}`}
         onPress={() => navigation.navigate("Listing", { listingId: listing.id, card: listing })}
       >
         <Row gap={12}>
@@ -41,7 +42,7 @@ export function ListingRow({ listing, isOwnListing }: ListingRowProps): ReactNod
             <AppText variant="row" color={isActive ? "heading" : "secondary"} numberOfLines={3}>
               {listing.title}
             </AppText>
-            <AppText variant="meta">{CATEGORY_STYLES[listing.category].label}</AppText>
+            <AppText variant="meta">{categoryLabel}</AppText>
             {showsStatus ? (
               <Tag {...STATUS_STYLES[listing.status]} />
             ) : (

@@ -22,9 +22,9 @@ export const ListingTile = memo(function ListingTile({
   const interestLabel = listing.ownerSavedTitle && formatSavedTitle(listing.ownerSavedTitle);
   const labelParts = [
     listing.title,
-    TYPE_STYLES[listing.type].label,
     formatDistanceKm(listing.distanceKm),
     interestLabel,
+    TYPE_STYLES[listing.type].label,
   ];
 
   return (
@@ -34,9 +34,7 @@ export const ListingTile = memo(function ListingTile({
         onPress={() => navigation.navigate("Listing", { listingId: listing.id, card: listing })}
       >
         <Photo url={listing.thumbUrl} style={styles.photo} />
-        <View style={styles.typeTag}>
-          <Tag {...TYPE_STYLES[listing.type]} />
-        </View>
+
         <Column gap={5} style={styles.details}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {listing.title}
@@ -44,6 +42,9 @@ export const ListingTile = memo(function ListingTile({
           <DistanceLabel distanceKm={listing.distanceKm} />
           {interestLabel ? <Tag tone="orange" icon="heart" label={interestLabel} /> : null}
         </Column>
+        <View style={styles.typeTag}>
+          <Tag {...TYPE_STYLES[listing.type]} />
+        </View>
       </Touchable>
       <SaveButton listing={listing} />
     </Card>

@@ -9,7 +9,7 @@ import {
 import { MIN_TARGET_SIZE } from "../theme/tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
-  /** The accessible name, required so that no control lacks one. */
+  /** The accessible name. It must contain the control's visible text, in order, for voice control. */
   label: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

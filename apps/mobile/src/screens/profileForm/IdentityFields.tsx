@@ -55,20 +55,26 @@ export function IdentityFields(): ReactNode {
   return (
     <>
       <Column align="center" gap={0}>
-        <Touchable
-          label="Change picture"
-          disabled={avatarChange.isPending}
-          onPress={chooseAvatarSource}
-        >
+        <View>
           <UserAvatar user={{ displayName, avatarUrl }} size={82} />
-          <View style={{ position: "absolute", right: -6, bottom: -2 }}>
+          <Touchable
+            label="Change picture"
+            disabled={avatarChange.isPending}
+            onPress={chooseAvatarSource}
+            style={{
+              position: "absolute",
+              inset: -4,
+              alignItems: "flex-end",
+              justifyContent: "flex-end",
+            }}
+          >
             {avatarChange.isPending ? (
               <ActivityIndicator aria-label="Uploading" />
             ) : (
               <IconTile name="camera" size={34} round />
             )}
-          </View>
-        </Touchable>
+          </Touchable>
+        </View>
         {avatarUrl !== null && (
           <Button
             variant="plain"

@@ -58,7 +58,10 @@ export function SettingsRow({
 
 export function ActionRow({ onPress, ...rowProps }: RowProps & { onPress(): void }): ReactNode {
   return (
-    <Touchable label={rowProps.label} accessibilityHint={rowProps.caption} onPress={onPress}>
+    <Touchable
+      label={[rowProps.label, rowProps.caption].filter(Boolean).join(", ")}
+      onPress={onPress}
+    >
       <SettingsRow {...rowProps}>
         <Icon name="chevron-forward" color="outline" size={18} />
       </SettingsRow>

@@ -38,12 +38,12 @@ export function PhotoTile({
     <View>
       <Touchable label={`Edit ${photoName}`} aria-expanded={selected} onPress={onPress}>
         <Photo url={photo.uri} size={TILE_SIZE} style={selected && styles.selected} />
-        {index === 0 && (
-          <View style={styles.coverTag}>
-            <Tag tone="primary" label="Cover" />
-          </View>
-        )}
       </Touchable>
+      {index === 0 && (
+        <View style={styles.coverTag}>
+          <Tag tone="primary" label="Cover" />
+        </View>
+      )}
       {photo.url === null && !hasFailed && (
         <View
           accessible
@@ -71,7 +71,7 @@ export function PhotoTile({
 
 const useStyles = createStylesHook(({ colors }) => ({
   selected: { borderWidth: 3, borderColor: colors.primary },
-  coverTag: { position: "absolute", top: 5, left: 5 },
+  coverTag: { position: "absolute", top: 5, left: 5, pointerEvents: "none" },
   progressTrack: {
     position: "absolute",
     left: 8,
