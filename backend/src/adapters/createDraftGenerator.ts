@@ -1,17 +1,23 @@
 import type { FastifyBaseLogger } from "fastify";
 import type { Config } from "../config";
+import { loadContentFilter } from "../features/contentFilter/contentFilter";
+import { createBuiltInGenerator } from "../features/drafting/builtInGenerator";
 import type { DraftGenerator } from "../features/drafting/draftGenerator";
-import { HttpError } from "../platform/httpError";
+import { createWorkerClassifier, DEFAULT_CLASSIFIER_OPTIONS } from "./classifier/workerClassifier";
+import { createOllamaGenerator, OLLAMA_TIMEOUT_MS } from "./ollama/ollamaGenerator";
 
 export function createDraftGenerator(config: Config, logger: FastifyBaseLogger): DraftGenerator {
-  logger.warn(
-    { modelDirectory: config.modelDirectory },
-    "No classifier is implemented; drafts return 503",
+  const { modelDirectory, modelBaseUrl } = config;
+  const builtInGenerator = createBuiltInGenerator(
+    createWorkerClassifier({ ...DEFAULT_CLASSIFIER_OPTIONS, modelDirectory, modelBaseUrl, logger }),
   );
-  return {
-    generateDraft: () =>
-      Promise.reject(new HttpError(503, "draft_unavailable", "Drafting isn't available.")),
-    getModelStatus: () => "unavailable",
-    close: () => Promise.resolve(),
-  };
+  if (!config.ollama) return builtInGenerator;
+
+  return createOllamaGenerator({
+    ...config.ollama,
+    timeoutMs: OLLAMA_TIMEOUT_MS,
+    fallback: builtInGenerator,
+    contentFilter: loadContentFilter(config.dataDirectory),
+    logger,
+  });
 }

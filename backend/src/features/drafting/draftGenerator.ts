@@ -1,6 +1,12 @@
 import type { DraftOptions, GeneratedDraft, ModelStatus } from "@overfence/contract";
 import type { DecodedPhoto } from "../media/decodePhoto";
 
+/** What the user typed. An absent field is the empty string. */
+export interface UserText {
+  itemName: string;
+  hint: string;
+}
+
 export interface DraftRequest extends DraftOptions {
   photo: DecodedPhoto;
 }

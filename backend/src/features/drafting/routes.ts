@@ -19,7 +19,12 @@ export function registerDraftingRoutes(app: FastifyInstance): void {
       const options = validateInput(generateDraftEndpoint.multipartSchema, form.fields);
       assertContentAllowed(contentFilter, { itemName: options.itemName, hint: options.hint });
       const photo = await decodePhoto(form.photo, DRAFT_PHOTO_LONG_EDGE_PX);
-      return draftGenerator.generateDraft({ ...options, photo });
+      const draft = await draftGenerator.generateDraft({ ...options, photo });
+
+      // The operator can prohibit a word that the generator uses.
+      const isAllowed = (text: string): boolean => !contentFilter.findProhibitedTerm(text);
+      assertContentAllowed(contentFilter, { title: draft.title, description: draft.description });
+      return { ...draft, alternatives: draft.alternatives.filter(isAllowed) };
     },
     { rateLimit: "drafts" },
   );
