@@ -1,22 +1,42 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { RESOURCES_DIRECTORY } from "../../paths";
+import { getWordListPath, RESOURCES_DIRECTORY } from "../../paths";
 import { HttpError } from "../../platform/httpError";
+import { createDeobfuscator } from "./deobfuscator";
+import { findRejectedTerm } from "./rules";
+import { segmentTerms } from "./terms";
+import { tokenizeWords } from "./tokens";
+import { createVocabulary } from "./vocabulary";
+import { parseWordList } from "./wordList";
 
 export interface ContentFilter {
   /** Returns the first prohibited word or phrase in `text`, as it was typed. */
   findProhibitedTerm(text: string): string | undefined;
 }
 
-/** Loads the bundled list, and the operator's additions from `dataDirectory`. */
+const BUNDLED_LIST_DIRECTORY = path.join(RESOURCES_DIRECTORY, "prohibited-words");
+
+function listWordListPaths(dataDirectory: string): string[] {
+  const bundledPaths = readdirSync(BUNDLED_LIST_DIRECTORY)
+    .sort()
+    .map((fileName) => path.join(BUNDLED_LIST_DIRECTORY, fileName));
+  const operatorPath = getWordListPath(dataDirectory);
+  return existsSync(operatorPath) ? [...bundledPaths, operatorPath] : bundledPaths;
+}
+
+/** Loads the bundled lists, and the operator's additions from `dataDirectory`. */
 export function loadContentFilter(dataDirectory: string): ContentFilter {
-  const terms = [RESOURCES_DIRECTORY, dataDirectory]
-    .map((directory) => path.join(directory, "prohibited-words.txt"))
-    .filter((filePath) => existsSync(filePath))
-    .flatMap((filePath) => readFileSync(filePath, "utf8").trim().split(/\s+/));
+  const entries = listWordListPaths(dataDirectory).flatMap((filePath) =>
+    parseWordList(readFileSync(filePath, "utf8"), filePath),
+  );
+  const vocabulary = createVocabulary(entries);
+  const deobfuscateTokens = createDeobfuscator(vocabulary);
   return {
-    findProhibitedTerm: (text) =>
-      text.split(/\W+/).find((word) => terms.includes(word.toLowerCase())),
+    findProhibitedTerm(text) {
+      const tokens = deobfuscateTokens(tokenizeWords(text));
+      const term = findRejectedTerm(segmentTerms(vocabulary, tokens));
+      return term && text.slice(term.startIndex, term.endIndex);
+    },
   };
 }
 
