@@ -1,7 +1,7 @@
 import { object, string, type InferType } from "yup";
 import { userSchema } from "./accounts";
 import { defineEndpoint } from "./endpoint";
-import { okSchema } from "./fields";
+import { normalizeDigits, okSchema } from "./fields";
 
 export const EMAIL_CODE_LENGTH = 6;
 
@@ -16,11 +16,10 @@ export const emailSchema = string()
   .email(EMAIL_MESSAGE)
   .required(EMAIL_MESSAGE);
 
-// NFKC converts the full-width digits of East Asian keyboards.
 const emailCodeSchema = string()
   .typeError(CODE_MESSAGE)
   .transform((value: unknown) =>
-    typeof value === "string" ? value.normalize("NFKC").replace(/[\s-]/g, "") : value,
+    typeof value === "string" ? normalizeDigits(value).replace(/[\s-]/g, "") : value,
   )
   .length(EMAIL_CODE_LENGTH, CODE_MESSAGE)
   .matches(/^\d+$/, CODE_MESSAGE)

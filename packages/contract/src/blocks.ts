@@ -1,6 +1,16 @@
+import type { InferType } from "yup";
 import { publicUserSchema } from "./accounts";
 import { defineEndpoint } from "./endpoint";
-import { createPageSchema, okSchema, pageQuerySchema } from "./fields";
+import { createPageSchema, idSchema, okSchema, pageQuerySchema, timestampSchema } from "./fields";
+
+/** A block, with the public profile of the user `blockedId`. */
+const blockedUserSchema = publicUserSchema.shape({
+  blockerId: idSchema,
+  blockedId: idSchema,
+  createdAt: timestampSchema,
+});
+
+export type BlockedUser = InferType<typeof blockedUserSchema>;
 
 export const blockUserEndpoint = defineEndpoint({
   method: "PUT",
@@ -24,5 +34,5 @@ export const listBlockedUsersEndpoint = defineEndpoint({
   summary: "List the users that the caller has blocked",
   access: "authenticated",
   querySchema: pageQuerySchema,
-  responseSchema: createPageSchema(publicUserSchema),
+  responseSchema: createPageSchema(blockedUserSchema),
 });

@@ -12,6 +12,7 @@ import {
 export const MESSAGE_MAX_LENGTH = 2000;
 
 const sequenceNumberSchema = number()
+  .transform((value: unknown, input: unknown) => (input === "" ? undefined : value))
   .typeError("${path} must be a message's seq.")
   .integer()
   .min(0)
@@ -35,7 +36,7 @@ export const messageInputSchema = object({
     minLength: 1,
     maxLength: MESSAGE_MAX_LENGTH,
     multiline: true,
-  }).defined(),
+  }).defined("A message can't be empty."),
   clientId: clientIdSchema,
 });
 

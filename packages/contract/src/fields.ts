@@ -18,11 +18,23 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-// Control characters other than whitespace, and bidirectional overrides, which can disguise text.
-const UNPRINTABLE_PATTERN = /(?!\s)\p{Cc}|[\u200B\u202A-\u202E]/gu;
+/** Converts the digits of East Asian, Arabic and Persian keyboards to ASCII. */
+export function normalizeDigits(text: string): string {
+  // NFKC covers the full-width digits. In the other two ranges, a digit's value is its low four bits.
+  return text
+    .normalize("NFKC")
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+// Control characters other than whitespace, lone surrogates, zero-width spaces, and bidirectional
+// overrides and isolates, which can disguise text.
+const UNPRINTABLE_PATTERN = /(?!\s)\p{Cc}|[\p{Cs}\u200B\u202A-\u202E\u2066-\u2069]/gu;
+// Joiners and variation selectors belong to words and emoji, but are invisible by themselves.
+const BLANK_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 
 function normalizeText(text: string, multiline: boolean): string {
-  const printableText = text.normalize("NFC").replace(UNPRINTABLE_PATTERN, "").trim();
+  const printableText = text.replace(UNPRINTABLE_PATTERN, "").normalize("NFC").trim();
+  if (BLANK_TEXT_PATTERN.test(printableText)) return "";
   return multiline ? printableText.replace(/\r\n?/g, "\n") : printableText.replace(/\s+/g, " ");
 }
 

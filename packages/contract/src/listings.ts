@@ -56,7 +56,7 @@ export const listingFields = {
     multiline: true,
   }),
   category: createEnumSchema(CATEGORIES),
-  condition: createEnumSchema(CONDITIONS),
+  condition: createEnumSchema(CONDITIONS).transform((value: unknown) => value ?? "n/a"),
   lookingFor: createTextSchema({
     label: "Looking for",
     maxLength: LOOKING_FOR_MAX_LENGTH,

@@ -4,15 +4,21 @@ import { createTextSchema, idSchema } from "./fields";
 import { latitudeSchema, longitudeSchema } from "./places";
 
 export const MEETUP_LABEL_MAX_LENGTH = 120;
+const TIME_MESSAGE = "Choose a valid date and time, with its time zone.";
+
+/** Returns false for a time that does not exist. Date.parse alone moves 30 February into March. */
+function isCalendarTime(time: string): boolean {
+  const date = time.slice(0, "YYYY-MM-DD".length);
+  return !Number.isNaN(Date.parse(time)) && new Date(date).toJSON() === `${date}T00:00:00.000Z`;
+}
 
 const meetupFields = {
   placeLabel: createTextSchema({ label: "Meeting place", maxLength: MEETUP_LABEL_MAX_LENGTH }),
   lat: latitudeSchema,
   lng: longitudeSchema,
-  time: string().datetime({
-    allowOffset: true,
-    message: "Choose a valid date and time, with its time zone.",
-  }),
+  time: string()
+    .datetime({ allowOffset: true, message: TIME_MESSAGE })
+    .test("calendar", TIME_MESSAGE, (time) => !time || isCalendarTime(time)),
 };
 
 export const meetupInputSchema = object({

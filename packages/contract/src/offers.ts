@@ -4,6 +4,7 @@ import {
   createRangeSchema,
   createTextSchema,
   idSchema,
+  normalizeDigits,
   timestampSchema,
 } from "./fields";
 import { listingSummarySchema } from "./listings";
@@ -18,11 +19,10 @@ export type CashPayer = (typeof CASH_PAYERS)[number];
 
 /** Parses whole units with optional thousands separators. Returns NaN for "12.50" and "12,50". */
 export function parseCashAmount(text: string): number {
-  const amountText = text
-    .normalize("NFKC")
+  const amountText = normalizeDigits(text)
     .replace(/^\s*\p{Sc}|\p{Sc}\s*$/gu, "")
     .trim();
-  const isWholeAmount = /^(\d*|\d{1,3}([, ]\d{3})+)$/.test(amountText);
+  const isWholeAmount = /^(\d*|[1-9]\d{0,2}([, ]\d{3})+)$/.test(amountText);
   return isWholeAmount ? Number(amountText.replace(/\D/g, "")) : NaN;
 }
 
