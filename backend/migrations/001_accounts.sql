@@ -71,7 +71,7 @@ CREATE TABLE email_code_events (
   ip_hash TEXT NOT NULL,
   expires_at INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX email_code_events_by_email ON email_code_events (email_hash, kind);
+CREATE INDEX email_code_events_by_email ON email_code_events (email_hash, kind, ip_hash);
 CREATE INDEX email_code_events_by_ip ON email_code_events (ip_hash, kind);
 
 CREATE TABLE suspended_emails (email_hash TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
@@ -98,3 +98,6 @@ CREATE TABLE passkey_challenges (
 -- The key lives in the database, so that a backup is complete by itself.
 CREATE TABLE secrets (name TEXT PRIMARY KEY, value BLOB NOT NULL) STRICT;
 INSERT INTO secrets VALUES ('hmac_key', randomblob(32));
+
+-- Holds one row from the purge of an account until the VACUUM that follows it.
+CREATE TABLE pending_vacuum (id INTEGER PRIMARY KEY CHECK (id = 1), due_at INTEGER NOT NULL) STRICT;

@@ -1,25 +1,28 @@
--- A row is deleted when its user has seen the target.
+-- Holds the latest notification of each target, until its user has seen the target.
 CREATE TABLE notifications (
-  id TEXT PRIMARY KEY,
+  id TEXT NOT NULL,
   user_id TEXT NOT NULL REFERENCES users,
-  actor_id TEXT REFERENCES users,
   kind TEXT NOT NULL CHECK (kind IN ('match', 'trade', 'message', 'moderation')),
   target_id TEXT NOT NULL,
+  -- The other user of the match or trade. NULL for moderation.
+  counterpart_id TEXT REFERENCES users,
   title TEXT NOT NULL,
   body TEXT NOT NULL,
   created_at INTEGER NOT NULL,
   delivered_at INTEGER,
-  digested_at INTEGER
+  -- The time of the target's oldest notification that no digest has covered, or NULL.
+  digest_queued_at INTEGER,
+  PRIMARY KEY (user_id, kind, target_id)
 ) STRICT;
-CREATE INDEX notifications_by_user ON notifications (user_id, kind, target_id);
-CREATE INDEX notifications_by_actor ON notifications (actor_id);
-CREATE INDEX notifications_awaiting_digest ON notifications (created_at) WHERE digested_at IS NULL;
+CREATE INDEX notifications_by_counterpart ON notifications (counterpart_id);
+CREATE INDEX notifications_awaiting_digest ON notifications (digest_queued_at)
+  WHERE digest_queued_at IS NOT NULL;
 
--- Excludes the notifications of matches that have ended.
+-- Excludes the notifications of matches that have ended. Their rows stay, so that a match that
+-- returns before its user has seen it still counts as unseen.
 CREATE VIEW current_notifications AS
 SELECT
   notifications.*,
-  notifications.rowid AS seq,
   CASE kind
     WHEN 'match' THEN users.notify_matches
     WHEN 'trade' THEN users.notify_trades
@@ -29,5 +32,6 @@ SELECT
 FROM notifications
 JOIN users ON users.id = notifications.user_id
 WHERE kind <> 'match' OR EXISTS (
-  SELECT 1 FROM matches WHERE matches.user_id = notifications.user_id AND counterpart_id = target_id
+  SELECT 1 FROM matches
+  WHERE matches.user_id = notifications.user_id AND matches.counterpart_id = target_id
 );

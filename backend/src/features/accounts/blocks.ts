@@ -1,7 +1,8 @@
-import type { Page, PublicUser } from "@overfence/contract";
+import type { BlockedUser, Page } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
 import { mapPage, selectPage } from "../../platform/pagination";
 import type { Queries } from "../../platform/queries";
+import { formatTimestamp } from "../../platform/time";
 import { findUserStatus, getPublicUser } from "./users";
 
 /** Selects the users who have blocked `@viewerId` or whom `@viewerId` has blocked. */
@@ -26,10 +27,7 @@ export function isBlocked(queries: Queries, viewerId: string, counterpartId: str
 export function canUsersInteract(queries: Queries, userId: string, counterpartId: string): boolean {
   const visibleUserId = queries.getValue(
     `SELECT id FROM users WHERE id = @counterpartId AND ${USER_VISIBLE_CONDITION}`,
-    {
-      viewerId: userId,
-      counterpartId,
-    },
+    { viewerId: userId, counterpartId },
   );
   return visibleUserId !== undefined && findUserStatus(queries, userId) === "active";
 }
@@ -53,7 +51,7 @@ export function listBlockedUsers(
   queries: Queries,
   blockerId: string,
   cursor?: string,
-): Page<PublicUser> {
+): Page<BlockedUser> {
   const page = selectPage(
     queries,
     `SELECT blocked_id AS id, blocks.created_at AS sortKey
@@ -62,5 +60,10 @@ export function listBlockedUsers(
     { blockerId },
     cursor,
   );
-  return mapPage(page, ({ id }) => getPublicUser(queries, id));
+  return mapPage(page, ({ id, sortKey }) => ({
+    ...getPublicUser(queries, id),
+    blockerId,
+    blockedId: id,
+    createdAt: formatTimestamp(sortKey),
+  }));
 }

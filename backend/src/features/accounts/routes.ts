@@ -16,8 +16,9 @@ export function registerAccountRoutes(app: FastifyInstance): void {
 
   registerTransactionRoute(app, updateProfileEndpoint, (transaction, { userId, body }) => {
     const previousAvatarUrl = getProfile(transaction, userId).avatarUrl;
-    if (body.avatarUrl !== undefined && previousAvatarUrl)
+    if (body.avatarUrl !== undefined && previousAvatarUrl) {
       releaseUploads(transaction, [previousAvatarUrl]);
+    }
 
     const avatarUrl =
       typeof body.avatarUrl === "string"

@@ -51,7 +51,10 @@ function appendMessage(
   }
 }
 
-/** `text` must hold no user's name or free text, because notices outlive account deletion. */
+/**
+ * Posts a message with no sender, unread for every party except `actorId`. Notices outlive account
+ * deletion, so the only user content allowed in `text` is a listing title that an offer keeps.
+ */
 export function postNotice(
   transaction: Transaction,
   threadId: string,
@@ -70,13 +73,14 @@ export function sendMessage(transaction: Transaction, senderId: string, input: M
     transaction.emitEvent(senderId, { type: "message.new", data: storedMessage });
     return;
   }
-  if (!canSendMessage(transaction, member))
+  if (!canSendMessage(transaction, member)) {
     throw new HttpError(409, "thread_closed", "This conversation is closed.");
+  }
 
   appendMessage(transaction, content, senderId);
   createNotification(transaction, member.counterpartId, {
     kind: "message",
-    actorId: senderId,
+    counterpartId: senderId,
     targetId: input.threadId,
     title: `New message from ${getPublicUser(transaction, senderId).displayName}`,
     body: Array.from(input.text).slice(0, PREVIEW_LENGTH).join(""),

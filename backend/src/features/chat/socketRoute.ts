@@ -30,8 +30,9 @@ async function handleFrame(
   if (frame.type === "ping") return sendFrame(socket, { type: "pong", data: null });
 
   try {
-    if (frame.type !== "message.send")
+    if (frame.type !== "message.send") {
       throw new HttpError(400, "invalid_request", "We couldn't read that message.");
+    }
     const input = validateInput(messageInputSchema, frame.data);
     await context.rateLimiter.consumeQuota("messages", userId);
     context.database.runTransaction((transaction) => sendMessage(transaction, userId, input));

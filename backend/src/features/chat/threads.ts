@@ -3,7 +3,7 @@ import type { Transaction } from "../../platform/database";
 import { NotFoundError } from "../../platform/httpError";
 import type { Queries } from "../../platform/queries";
 import { canUsersInteract } from "../accounts/blocks";
-import { deleteThreadNotifications } from "../notifications/notifications";
+import { deleteNotification } from "../notifications/notifications";
 import { emitUnreadCounts } from "../notifications/unreadCounts";
 
 export interface ThreadMember {
@@ -40,6 +40,12 @@ export function getThreadMember(queries: Queries, threadId: string, userId: stri
   return member;
 }
 
+export function listThreadMemberIds(queries: Queries, threadId: string): string[] {
+  return queries.getValues("SELECT user_id FROM thread_members WHERE thread_id = @threadId", {
+    threadId,
+  });
+}
+
 export function canSendMessage(
   queries: Queries,
   { userId, counterpartId, tradeState }: ThreadMember,
@@ -72,7 +78,8 @@ export function markThreadRead(
     parameters,
   );
   if (getThreadMember(transaction, threadId, userId).unreadCount === 0) {
-    deleteThreadNotifications(transaction, userId, threadId);
+    deleteNotification(transaction, userId, { kind: "trade", targetId: threadId });
+    deleteNotification(transaction, userId, { kind: "message", targetId: threadId });
   }
   emitUnreadCounts(transaction, userId);
 }
@@ -88,8 +95,9 @@ export function markSharedThreadsRead(
      WHERE user_id = @userId AND counterpart_id = @counterpartId AND unread_count > 0`,
     { userId, counterpartId },
   );
-  for (const threadId of threadIds)
+  for (const threadId of threadIds) {
     markThreadRead(transaction, threadId, userId, Number.MAX_SAFE_INTEGER);
+  }
 }
 
 export function listCounterpartIds(queries: Queries, userId: string): string[] {

@@ -28,7 +28,8 @@ export function deleteAccount(transaction: Transaction, userId: string): void {
   eraseUserSaves(transaction, userId);
 
   cancelUserTrades(transaction, userId);
-  for (const listingId of listOwnedListingIds(transaction, userId))
+  for (const listingId of listOwnedListingIds(transaction, userId)) {
     deleteListing(transaction, userId, listingId);
+  }
   eraseListingContents(transaction, userId);
 }

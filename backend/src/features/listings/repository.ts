@@ -1,9 +1,8 @@
-import { randomInt } from "node:crypto";
-import type { Area, AvailabilityStatus, Coordinates, Listing } from "@overfence/contract";
+import type { Area, AvailabilityStatus, Listing } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
 import { NotFoundError } from "../../platform/httpError";
 import type { Queries, StoredRow } from "../../platform/queries";
-import { encodeCell } from "../places/geohash";
+import { createLocationColumns } from "./locationColumns";
 
 export type TradingStatus = Exclude<AvailabilityStatus, "hidden">;
 export type HideSource = "reports" | "moderator";
@@ -23,28 +22,6 @@ export interface ListingRecord extends ListingContent {
   hiddenBy: HideSource | null;
   createdAt: number;
   updatedAt: number;
-}
-
-const PIN_STEPS_PER_DEGREE = 10_000;
-// Keeps the pin inside its 0.01° cell.
-const MAX_PIN_OFFSET_STEPS = 40;
-
-function addRandomOffset(degrees: number, limit: number): number {
-  const offsetSteps = randomInt(1, MAX_PIN_OFFSET_STEPS + 1) * (randomInt(2) === 0 ? -1 : 1);
-  const result = (Math.round(degrees * PIN_STEPS_PER_DEGREE) + offsetSteps) / PIN_STEPS_PER_DEGREE;
-  return Math.max(-limit, Math.min(limit, result));
-}
-
-function createLocationColumns(point: Coordinates): {
-  cell: number;
-  pinLat: number;
-  pinLng: number;
-} {
-  return {
-    cell: encodeCell(point),
-    pinLat: addRandomOffset(point.lat, 90),
-    pinLng: addRandomOffset(point.lng, 180),
-  };
 }
 
 export function findListingRecord(queries: Queries, listingId: string): ListingRecord | undefined {

@@ -45,10 +45,11 @@ export function assertNotPending({ tradingStatus }: ListingRecord): void {
 export function assertListingEditable(listing: ListingRecord): void {
   assertNotPending(listing);
   if (listing.tradingStatus === "deleted") throw new NotFoundError("listing");
-  if (listing.tradingStatus === "traded")
+  if (listing.tradingStatus === "traded") {
     throw new HttpError(
       409,
       "listing_traded",
       "This listing has been traded, so it can't be changed.",
     );
+  }
 }

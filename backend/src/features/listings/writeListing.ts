@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ListingChanges, ListingInput } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
-import type { Queries } from "../../platform/queries";
 import { assertProfileComplete, getHomeArea } from "../accounts/profile";
 import { awardBadge } from "../badges/badges";
 import { postNotice } from "../chat/messages";
+import { listActiveOffers } from "./activeOffers";
 import { listPhotoUrls, replaceListingPhotos } from "./photos";
 import {
   findListingIdByClientId,
@@ -29,15 +29,6 @@ function normalizeContent<Content extends ListingContent>(content: Content): Con
     condition: content.type === "skill" ? "n/a" : content.condition,
     lookingFor: content.lookingFor || null,
   };
-}
-
-/** Returns the ids of the proposed, countered and accepted trades whose current offer has the listing. */
-export function listActiveTradeIds(queries: Queries, listingId: string): string[] {
-  return queries.getValues(
-    `SELECT trades.id FROM offer_listings JOIN trades ON current_offer_id = offer_id
-     WHERE listing_id = @listingId AND state IN ('proposed', 'countered', 'accepted')`,
-    { listingId },
-  );
 }
 
 /** Returns the id of the new listing, or of the one already published with `input.clientId`. */
@@ -80,12 +71,8 @@ export function editListing(
   updateListingContent(transaction, listingId, edited);
   replaceListingPhotos(transaction, ownerId, listingId, edited.photoUrls);
   updateSearchIndex(transaction, listingId, previous);
-  for (const tradeId of listActiveTradeIds(transaction, listingId)) {
-    postNotice(
-      transaction,
-      tradeId,
-      `“${previous.title}” was edited after this offer was made`,
-      ownerId,
-    );
+  for (const { tradeId, listingTitle } of listActiveOffers(transaction, listingId)) {
+    const notice = `“${listingTitle}” was edited after this offer was made`;
+    postNotice(transaction, tradeId, notice, ownerId);
   }
 }

@@ -63,7 +63,7 @@ function announceMatch(transaction: Transaction, { userId, counterpartId }: Matc
   transaction.emitEvent(userId, { type: "match.created", data: match });
   createNotification(transaction, userId, {
     kind: "match",
-    actorId: counterpartId,
+    counterpartId,
     targetId: counterpartId,
     title: `It's a match with ${match.counterpart.displayName}`,
     body: "You each want something the other has.",

@@ -10,9 +10,14 @@ interface SaveTarget {
   status: AvailabilityStatus;
 }
 
+/** The statuses in which users who have not saved a listing can see it. */
+const PUBLIC_STATUSES: AvailabilityStatus[] = ["active", "pending", "traded"];
+
 function findSaveTarget(transaction: Transaction, listingId: string): SaveTarget | undefined {
+  // SQLite also matches "07" and "7.0" to the integer 7; only the canonical form is an id.
   return transaction.getRow(
-    "SELECT owner_id AS ownerId, status FROM listings WHERE id = @listingId",
+    `SELECT owner_id AS ownerId, status FROM listings
+     WHERE id = @listingId AND CAST(id AS TEXT) = @listingId`,
     { listingId },
   );
 }
@@ -32,17 +37,19 @@ export function saveListing(
 ): SaveResult {
   assertProfileComplete(transaction, userId);
   const listing = findSaveTarget(transaction, listingId);
-  if (listing?.ownerId === userId)
+  if (listing?.ownerId === userId) {
     throw new HttpError(422, "own_listing", "You can't save your own listing.");
+  }
   if (
     !listing ||
-    ["hidden", "deleted"].includes(listing.status) ||
+    !PUBLIC_STATUSES.includes(listing.status) ||
     !canUsersInteract(transaction, userId, listing.ownerId)
   ) {
     throw new NotFoundError("listing");
   }
-  if (listing.status !== "active")
+  if (listing.status !== "active") {
     throw new HttpError(409, "listing_unavailable", "That listing is no longer available.");
+  }
 
   transaction.execute(
     `INSERT INTO saves (user_id, owner_id, listing_id, created_at)

@@ -61,12 +61,13 @@ function readReportedContent(
   }
 }
 
-function listOpenReporterIds(queries: Queries, target: ReportTarget): string[] {
-  return queries.getValues(
-    `SELECT reporter_id FROM reports
+function countOpenReports(queries: Queries, target: ReportTarget): number {
+  const reportCount = queries.getValue<number>(
+    `SELECT count(*) FROM reports
      WHERE status = 'open' AND target_type = @targetType AND target_id = @targetId`,
     target,
   );
+  return reportCount ?? 0;
 }
 
 /** Does nothing when `reporterId` already has an open report on the target. */
@@ -77,39 +78,31 @@ export function createReport(
 ): void {
   assertProfileComplete(transaction, reporterId);
   const content = readReportedContent(transaction, reporterId, input);
-  if (content.authorId === reporterId)
+  if (content.authorId === reporterId) {
     throw new HttpError(422, "invalid_target", "You can't report yourself.");
-  if (findUserStatus(transaction, content.authorId) === "deleting")
+  }
+  if (findUserStatus(transaction, content.authorId) === "deleting") {
     throw new NotFoundError("person");
-  const previousReporterIds = listOpenReporterIds(transaction, input);
-  if (previousReporterIds.includes(reporterId)) return;
+  }
 
   const reportId = randomUUID();
-  transaction.execute(
+  const detail = input.detail || null;
+  const insertedRowCount = transaction.execute(
     `INSERT INTO reports (id, reporter_id, target_type, target_id, target_user_id, reason, detail,
        snapshot_title, snapshot_text, created_at)
      VALUES (@reportId, @reporterId, @targetType, @targetId, @authorId, @reason, @detail,
-       @title, @text, @now)`,
-    {
-      ...input,
-      ...content,
-      detail: input.detail || null,
-      reportId,
-      reporterId,
-      now: transaction.now,
-    },
+       @title, @text, @now)
+     ON CONFLICT DO NOTHING`,
+    { ...input, ...content, detail, reportId, reporterId, now: transaction.now },
   );
+  if (insertedRowCount === 0) return;
+
   for (const [photoIndex, url] of content.photoUrls.entries()) {
-    transaction.execute("INSERT INTO report_photos VALUES (@reportId, @photoIndex, @url)", {
-      reportId,
-      photoIndex,
-      url,
-    });
+    const photo = { reportId, photoIndex, url };
+    transaction.execute("INSERT INTO report_photos VALUES (@reportId, @photoIndex, @url)", photo);
   }
-  if (
-    input.targetType === "listing" &&
-    previousReporterIds.length + 1 >= AUTOMATIC_HIDE_REPORTER_COUNT
-  ) {
+  const isAtThreshold = countOpenReports(transaction, input) >= AUTOMATIC_HIDE_REPORTER_COUNT;
+  if (input.targetType === "listing" && isAtThreshold) {
     hideListing(transaction, input.targetId, "reports");
   }
 }

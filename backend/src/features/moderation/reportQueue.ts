@@ -9,18 +9,23 @@ import { getListingRecord, type HideSource } from "../listings/repository";
 export interface ReportRecord extends ReportTarget {
   id: string;
   targetUserId: string;
-  status: string;
+  status: ReportQueueStatus | "dismissed";
   title: string;
   text: string;
   createdAt: number;
 }
 
-export function getReportRecord(queries: Queries, reportId: string): ReportRecord {
+/** Throws a 404 for a report about `moderatorId`, whose content could identify the reporter. */
+export function getReportRecord(
+  queries: Queries,
+  moderatorId: string,
+  reportId: string,
+): ReportRecord {
   const report = queries.getRow<ReportRecord>(
     `SELECT id, target_type AS targetType, target_id AS targetId, target_user_id AS targetUserId,
        status, snapshot_title AS title, snapshot_text AS text, created_at AS createdAt
-     FROM reports WHERE id = @reportId`,
-    { reportId },
+     FROM reports WHERE id = @reportId AND target_user_id <> @moderatorId`,
+    { moderatorId, reportId },
   );
   if (!report) throw new NotFoundError("report");
   return report;
@@ -61,16 +66,20 @@ function buildReportGroup(queries: Queries, firstReport: ReportRecord): ReportGr
 
 export function listReportGroups(
   queries: Queries,
+  moderatorId: string,
   status: ReportQueueStatus,
   cursor?: string,
 ): Page<ReportGroup> {
   // Beside min(), SQLite takes a bare column from the row that holds the minimum.
   const page = selectPage(
     queries,
-    `SELECT id, min(created_at) AS sortKey FROM reports WHERE status = @status
+    `SELECT id, min(created_at) AS sortKey FROM reports
+     WHERE status = @status AND target_user_id <> @moderatorId
      GROUP BY target_type, target_id`,
-    { status },
+    { moderatorId, status },
     cursor,
   );
-  return mapPage(page, ({ id }) => buildReportGroup(queries, getReportRecord(queries, id)));
+  return mapPage(page, ({ id }) =>
+    buildReportGroup(queries, getReportRecord(queries, moderatorId, id)),
+  );
 }

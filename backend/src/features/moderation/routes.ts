@@ -51,12 +51,12 @@ export function registerModerationRoutes(app: FastifyInstance): void {
     (transaction, { userId, body }) => createReport(transaction, userId, body),
     { rateLimit: "reports" },
   );
-  registerRoute(app, listReportsEndpoint, ({ query }) =>
-    listReportGroups(database, query.status ?? "open", query.cursor),
+  registerRoute(app, listReportsEndpoint, ({ userId, query }) =>
+    listReportGroups(database, userId, query.status ?? "open", query.cursor),
   );
   for (const { endpoint, runAction } of REVIEW_ACTIONS) {
     registerTransactionRoute(app, endpoint, (transaction, { userId, params }) =>
-      runAction(transaction, getReportRecord(transaction, params.id), userId),
+      runAction(transaction, getReportRecord(transaction, userId, params.id)),
     );
   }
 }

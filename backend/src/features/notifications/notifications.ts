@@ -1,42 +1,53 @@
 import { randomUUID } from "node:crypto";
-import type { UserNotification } from "@overfence/contract";
+import type { NotificationTarget, UserNotification } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
 import type { Queries, StoredRow } from "../../platform/queries";
 import { formatTimestamp } from "../../platform/time";
 
 export interface NotificationInput extends Omit<UserNotification, "id" | "createdAt"> {
-  /** The user whose name or text the notification may contain. */
-  actorId: string | null;
+  /** The other user of the match or trade, whose name or text the notification may contain. */
+  counterpartId: string | null;
 }
 
 const MAX_UNDELIVERED_COUNT = 20;
 
-/** Stores the notification even when its kind is switched off, because unread counts depend on it. */
+/**
+ * Replaces any earlier notification of the same kind and target. Stores the notification even when
+ * its kind is switched off, because unread counts depend on it.
+ */
 export function createNotification(
   transaction: Transaction,
   userId: string,
-  { actorId, ...content }: NotificationInput,
+  { counterpartId, ...content }: NotificationInput,
 ): void {
-  const id = randomUUID();
+  const notification = { ...content, id: randomUUID() };
+  const row = { ...notification, userId, counterpartId, now: transaction.now };
+  // digest_queued_at keeps its value, so that a stream of messages cannot postpone the digest.
   transaction.execute(
-    `INSERT INTO notifications (id, user_id, actor_id, kind, target_id, title, body, created_at)
-     VALUES (@id, @userId, @actorId, @kind, @targetId, @title, @body, @now)`,
-    { ...content, id, userId, actorId, now: transaction.now },
+    `INSERT INTO notifications
+       (id, user_id, kind, target_id, counterpart_id, title, body, created_at, digest_queued_at)
+     VALUES (@id, @userId, @kind, @targetId, @counterpartId, @title, @body, @now, @now)
+     ON CONFLICT DO UPDATE SET id = @id, title = @title, body = @body, created_at = @now,
+       delivered_at = NULL, digest_queued_at = coalesce(digest_queued_at, @now)`,
+    row,
   );
-  if (transaction.getValue("SELECT enabled FROM current_notifications WHERE id = @id", { id })) {
-    const data = { ...content, id, createdAt: formatTimestamp(transaction.now) };
+  const isEnabled = transaction.getValue(
+    `SELECT enabled FROM current_notifications
+     WHERE user_id = @userId AND kind = @kind AND target_id = @targetId`,
+    row,
+  );
+  if (isEnabled) {
+    const data = { ...notification, createdAt: formatTimestamp(transaction.now) };
     transaction.emitEvent(userId, { type: "notification.created", data });
   }
 }
 
-/** Returns the latest notification of each target, unless a device has shown it. */
+/** Returns the notifications that no device has shown, newest first. */
 export function listUndeliveredNotifications(queries: Queries, userId: string): UserNotification[] {
   const rows = queries.getRows<StoredRow<UserNotification>>(
-    `SELECT id, kind, target_id AS targetId, title, body, created_at AS createdAt FROM notifications
-     WHERE delivered_at IS NULL AND rowid IN (
-       SELECT max(seq) FROM current_notifications WHERE user_id = @userId AND enabled
-       GROUP BY kind, target_id)
-     ORDER BY rowid DESC LIMIT ${MAX_UNDELIVERED_COUNT}`,
+    `SELECT id, kind, target_id AS targetId, title, body, created_at AS createdAt
+     FROM current_notifications WHERE user_id = @userId AND enabled AND delivered_at IS NULL
+     ORDER BY created_at DESC LIMIT ${MAX_UNDELIVERED_COUNT}`,
     { userId },
   );
   return rows.map((row) => ({ ...row, createdAt: formatTimestamp(row.createdAt) }));
@@ -48,12 +59,19 @@ export function markNotificationDelivered(
   notificationId: string,
 ): void {
   transaction.execute(
-    "UPDATE notifications SET delivered_at = @now WHERE id = @notificationId AND user_id = @userId",
-    {
-      userId,
-      notificationId,
-      now: transaction.now,
-    },
+    "UPDATE notifications SET delivered_at = @now WHERE user_id = @userId AND id = @notificationId",
+    { userId, notificationId, now: transaction.now },
+  );
+}
+
+export function deleteNotification(
+  transaction: Transaction,
+  userId: string,
+  target: NotificationTarget,
+): void {
+  transaction.execute(
+    "DELETE FROM notifications WHERE user_id = @userId AND kind = @kind AND target_id = @targetId",
+    { ...target, userId },
   );
 }
 
@@ -63,31 +81,20 @@ export function deleteMatchNotifications(transaction: Transaction, userId: strin
   });
 }
 
-export function deleteThreadNotifications(
+/** Deletes the notifications that concern `counterpartId`: everyone's, or those of `userId`. */
+export function deleteCounterpartNotifications(
   transaction: Transaction,
-  userId: string,
-  threadId: string,
+  counterpartId: string,
+  userId: string | null = null,
 ): void {
   transaction.execute(
     `DELETE FROM notifications
-     WHERE user_id = @userId AND kind IN ('trade', 'message') AND target_id = @threadId`,
-    { userId, threadId },
+     WHERE counterpart_id = @counterpartId AND (@userId IS NULL OR user_id = @userId)`,
+    { counterpartId, userId },
   );
 }
 
-export function deleteNotificationsFromActor(
-  transaction: Transaction,
-  userId: string,
-  actorId: string,
-): void {
-  transaction.execute("DELETE FROM notifications WHERE user_id = @userId AND actor_id = @actorId", {
-    userId,
-    actorId,
-  });
-}
-
 export function eraseUserNotifications(transaction: Transaction, userId: string): void {
-  transaction.execute("DELETE FROM notifications WHERE user_id = @userId OR actor_id = @userId", {
-    userId,
-  });
+  transaction.execute("DELETE FROM notifications WHERE user_id = @userId", { userId });
+  deleteCounterpartNotifications(transaction, userId);
 }

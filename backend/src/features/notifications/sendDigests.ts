@@ -1,5 +1,6 @@
 import type { AppContext } from "../../context";
 import type { Mail } from "../../platform/mailer";
+import type { Queries } from "../../platform/queries";
 import { DAY_MS, MINUTE_MS } from "../../platform/time";
 import { getProfile } from "../accounts/profile";
 import { createUnsubscribeUrl } from "./unsubscribePage";
@@ -9,9 +10,8 @@ const DIGEST_DELAY_MS = 15 * MINUTE_MS;
 const DIGEST_RETRY_PERIOD_MS = DAY_MS;
 
 interface DigestEntry {
-  id: string;
   title: string;
-  createdAt: number;
+  queuedAt: number;
 }
 
 /** Lists titles only, so that message texts stay out of mail. */
@@ -33,43 +33,44 @@ function composeDigest(email: string, entries: DigestEntry[], unsubscribeUrl: st
   };
 }
 
+/** Removes from the digest queue the notifications of `userId` that were queued by `cutoff`. */
+function dequeueNotifications(queries: Queries, userId: string, cutoff: number): void {
+  queries.execute(
+    `UPDATE notifications SET digest_queued_at = NULL
+     WHERE user_id = @userId AND digest_queued_at <= @cutoff`,
+    { userId, cutoff },
+  );
+}
+
 async function sendUserDigest(context: AppContext, userId: string): Promise<void> {
   const { database, clock, mailer, logger } = context;
+  const now = clock.getTime();
   const { email, notifyEmail, status } = getProfile(database, userId);
-  const pendingIds = database.getValues<string>(
-    "SELECT id FROM notifications WHERE user_id = @userId AND digested_at IS NULL",
-    { userId },
-  );
   const entries = database.getRows<DigestEntry>(
-    `SELECT id, title, created_at AS createdAt FROM current_notifications
-     WHERE user_id = @userId AND digested_at IS NULL AND enabled AND kind <> 'moderation'
-     ORDER BY seq`,
+    `SELECT title, digest_queued_at AS queuedAt FROM current_notifications
+     WHERE user_id = @userId AND digest_queued_at IS NOT NULL AND enabled AND kind <> 'moderation'
+     ORDER BY created_at`,
     { userId },
   );
-
-  if (entries.length > 0 && notifyEmail && status === "active") {
-    try {
-      await mailer.sendMail(composeDigest(email, entries, createUnsubscribeUrl(context, userId)));
-    } catch (error) {
-      logger.error({ err: error, userId }, "Sending a digest through SMTP_URL failed");
-      if (entries.some(({ createdAt }) => clock.getTime() - createdAt < DIGEST_RETRY_PERIOD_MS))
-        return;
-    }
+  const isDue = entries.some(({ queuedAt }) => queuedAt <= now - DIGEST_DELAY_MS);
+  if (!isDue || !notifyEmail || status !== "active") {
+    return dequeueNotifications(database, userId, now - DIGEST_DELAY_MS);
   }
-  database.execute(
-    "UPDATE notifications SET digested_at = @now WHERE id IN (SELECT value FROM json_each(@ids))",
-    {
-      ids: JSON.stringify(pendingIds),
-      now: clock.getTime(),
-    },
-  );
+
+  try {
+    await mailer.sendMail(composeDigest(email, entries, createUnsubscribeUrl(context, userId)));
+  } catch (error) {
+    logger.error({ err: error, userId }, "Sending a digest through SMTP_URL failed");
+    return dequeueNotifications(database, userId, now - DIGEST_RETRY_PERIOD_MS);
+  }
+  dequeueNotifications(database, userId, now);
 }
 
 /** Sends one e-mail to each user with a notification that is unseen after DIGEST_DELAY_MS. */
 export async function sendDigests(context: AppContext): Promise<void> {
   const userIds = context.database.getValues<string>(
     `SELECT DISTINCT user_id FROM notifications INDEXED BY notifications_awaiting_digest
-     WHERE digested_at IS NULL AND created_at <= @cutoff`,
+     WHERE digest_queued_at <= @cutoff`,
     { cutoff: context.clock.getTime() - DIGEST_DELAY_MS },
   );
   for (const userId of userIds) await sendUserDigest(context, userId);

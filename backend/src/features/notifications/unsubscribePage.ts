@@ -1,3 +1,4 @@
+import { timingSafeEqual } from "node:crypto";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { AppContext } from "../../context";
 import { sendHtmlPage } from "../../platform/htmlPage";
@@ -19,11 +20,11 @@ export function createUnsubscribeUrl(context: AppContext, userId: string): strin
 }
 
 function readSignedUserId(request: FastifyRequest): string {
-  const { userId, signature } = request.query as Record<string, unknown>;
-  if (
-    typeof userId !== "string" ||
-    signature !== computeSignature(request.server.context, userId)
-  ) {
+  const query = request.query as Record<string, unknown>;
+  const userId = String(query.userId);
+  const actual = Buffer.from(String(query.signature));
+  const expected = Buffer.from(computeSignature(request.server.context, userId));
+  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
     throw new NotFoundError("link");
   }
   return userId;

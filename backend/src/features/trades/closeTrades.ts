@@ -1,19 +1,21 @@
 import type { Trade } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
 import { DAY_MS } from "../../platform/time";
+import { listActiveOffers } from "../listings/activeOffers";
 import { changeListingStatus } from "../listings/status";
-import { listActiveTradeIds } from "../listings/writeListing";
-import { getTradeRecord } from "./tradeQueries";
 import { applyTradeUpdate, assertActionAllowed, type TradeUpdate } from "./tradeUpdates";
 
 const EXPIRY_DAYS = 14;
+// Bounds the duration of one run's transaction. The next run expires the remaining trades.
+const EXPIRY_BATCH_SIZE = 200;
 
 function applyCancellation(transaction: Transaction, tradeId: string, update: TradeUpdate): void {
-  const { state, offer } = getTradeRecord(transaction, tradeId);
-  if (state === "accepted") {
-    const listingIds = offer.listings.map(({ id }) => id);
-    changeListingStatus(transaction, listingIds, { tradingStatus: "active" });
-  }
+  const pendingListingIds = transaction.getValues<string>(
+    `SELECT CAST(listing_id AS TEXT) FROM trades JOIN offer_listings ON offer_id = current_offer_id
+     WHERE trades.id = @tradeId AND state = 'accepted'`,
+    { tradeId },
+  );
+  changeListingStatus(transaction, pendingListingIds, { tradingStatus: "active" });
   applyTradeUpdate(transaction, tradeId, { ...update, state: "cancelled" });
 }
 
@@ -27,17 +29,16 @@ export function cancelTrade(transaction: Transaction, userId: string, trade: Tra
   });
 }
 
+/** Cancels the active trades whose current offer includes `listingId`, except `excludedTradeId`. */
 export function cancelTradesWithListing(
   transaction: Transaction,
   listingId: string,
+  actorId: TradeUpdate["actorId"],
   excludedTradeId?: string,
 ): void {
-  for (const tradeId of listActiveTradeIds(transaction, listingId)) {
-    if (tradeId === excludedTradeId) continue;
-    applyCancellation(transaction, tradeId, {
-      actorId: null,
-      notice: "Trade cancelled: item no longer available",
-    });
+  const notice = "Trade cancelled: item no longer available";
+  for (const { tradeId } of listActiveOffers(transaction, listingId)) {
+    if (tradeId !== excludedTradeId) applyCancellation(transaction, tradeId, { actorId, notice });
   }
 }
 
@@ -54,8 +55,9 @@ export function cancelUserTrades(
     { userId, counterpartId },
   );
   // The notice gives no cause, so that it reveals neither a block nor a suspension.
-  for (const tradeId of tradeIds)
-    applyCancellation(transaction, tradeId, { actorId: null, notice: "Trade cancelled" });
+  for (const tradeId of tradeIds) {
+    applyCancellation(transaction, tradeId, { actorId: userId, notice: "Trade cancelled" });
+  }
 }
 
 export function expireInactiveTrades(transaction: Transaction): void {
@@ -66,10 +68,11 @@ export function expireInactiveTrades(transaction: Transaction): void {
        AND NOT EXISTS (
          SELECT 1 FROM messages
          WHERE thread_id = trades.id AND sender_id IS NOT NULL AND created_at > @cutoff)
-     LIMIT 200`,
+     LIMIT ${EXPIRY_BATCH_SIZE}`,
     { cutoff: transaction.now - EXPIRY_DAYS * DAY_MS },
   );
   const notice = `Offer expired after ${EXPIRY_DAYS} quiet days`;
-  for (const tradeId of tradeIds)
+  for (const tradeId of tradeIds) {
     applyTradeUpdate(transaction, tradeId, { state: "expired", actorId: null, notice });
+  }
 }

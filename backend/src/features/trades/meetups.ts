@@ -72,10 +72,12 @@ export function agreeToMeetup(
 ): Meetup {
   assertActionAllowed(trade, userId, "arrangeMeetup");
   if (!trade.meetup) throw new NotFoundError("meetup");
-  if (!matchesMeetup(trade.meetup, expected))
+  if (!matchesMeetup(trade.meetup, expected)) {
     throw new HttpError(409, "stale_meetup", "This meetup has changed. Take another look.");
-  if (trade.meetup.proposedBy === userId)
+  }
+  if (trade.meetup.proposedBy === userId) {
     throw new HttpError(409, "invalid_state", "It's their turn to agree to your meetup.");
+  }
   if (trade.meetup.agreed) return trade.meetup;
   assertTimeInFuture(transaction, trade.meetup.time);
 

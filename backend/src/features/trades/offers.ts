@@ -1,15 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import {
-  findOfferViolation,
-  type ListingSummary,
-  type Offer,
-  type OfferTerms,
-  type TradeRole,
-} from "@overfence/contract";
+import { findOfferViolation, type OfferTerms, type TradeRole } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
-import { HttpError, NotFoundError } from "../../platform/httpError";
-import type { Queries, StoredRow } from "../../platform/queries";
-import { formatTimestamp } from "../../platform/time";
+import { HttpError } from "../../platform/httpError";
+import type { Queries } from "../../platform/queries";
 import { findListingRecord } from "../listings/repository";
 
 interface OfferParties {
@@ -89,41 +82,6 @@ export function insertOffer(transaction: Transaction, keys: OfferKeys, input: Of
   );
   insertOfferListings(transaction, keys.offerId, "give", terms.giveListingIds);
   insertOfferListings(transaction, keys.offerId, "get", terms.getListingIds);
-}
-
-export function findCounterOfferId(queries: Queries, offerId: string): string | undefined {
-  return queries.getValue("SELECT id FROM offers WHERE previous_offer_id = @offerId", { offerId });
-}
-
-export function getOffer(queries: Queries, offerId: string): Offer {
-  const row = queries.getRow<
-    StoredRow<Omit<Offer, "listings" | "giveListingIds" | "getListingIds">>
-  >(
-    `SELECT id, trade_id AS tradeId, author_id AS authorId, cash_amount AS cashAmount,
-       cash_payer AS cashPayer, note, created_at AS createdAt
-     FROM offers WHERE id = @offerId`,
-    { offerId },
-  );
-  if (!row) throw new NotFoundError("offer");
-  const listingRows = queries.getRows<ListingSummary & { side: string }>(
-    `SELECT CAST(listing_id AS TEXT) AS id, side, offer_listings.title, type, status,
-       iif(status = 'hidden', NULL, thumb_url) AS thumbUrl
-     FROM offer_listings JOIN listings ON listings.id = listing_id WHERE offer_id = @offerId`,
-    { offerId },
-  );
-  return {
-    ...row,
-    giveListingIds: listingRows.filter(({ side }) => side === "give").map(({ id }) => id),
-    getListingIds: listingRows.filter(({ side }) => side === "get").map(({ id }) => id),
-    listings: listingRows.map(({ id, title, type, status, thumbUrl }) => ({
-      id,
-      title,
-      type,
-      status,
-      thumbUrl,
-    })),
-    createdAt: formatTimestamp(row.createdAt),
-  };
 }
 
 export function eraseOfferNotes(transaction: Transaction, authorId: string): void {

@@ -11,17 +11,15 @@ import type { Queries, StoredRow } from "../../platform/queries";
 import { formatTimestamp } from "../../platform/time";
 import { findUserStatus, getPublicUser } from "../accounts/users";
 import { canSendMessage, getThreadMember } from "../chat/threads";
-import { getOffer } from "./offers";
+import { getOffer } from "./offerQueries";
 
-/** The fields of a Trade that are the same for both parties. */
-export type TradeRecord = Omit<
-  Trade,
-  "counterpart" | "counterpartDeleted" | "unreadCount" | "canMessage"
->;
-
-type TradeRow = StoredRow<Omit<TradeRecord, "offer" | "meetup" | "completedBy">> & {
+interface TradeRow extends Pick<Trade, "proposerId" | "responderId" | "state" | "currentOfferId"> {
+  /** A JSON array of user ids. */
   completedBy: string;
-};
+  createdAt: number;
+  updatedAt: number;
+}
+
 type MeetupRow = StoredRow<Omit<Meetup, "time">> & { time: number };
 
 function findMeetup(queries: Queries, tradeId: string): Meetup | null {
@@ -40,34 +38,30 @@ function findMeetup(queries: Queries, tradeId: string): Meetup | null {
   };
 }
 
-export function getTradeRecord(queries: Queries, tradeId: string): TradeRecord {
+/** Throws a 404 unless `userId` is a party to the trade. */
+export function getTrade(queries: Queries, userId: string, tradeId: string): Trade {
   const row = queries.getRow<TradeRow>(
-    `SELECT id, id AS threadId, proposer_id AS proposerId, responder_id AS responderId, state,
+    `SELECT proposer_id AS proposerId, responder_id AS responderId, state,
        current_offer_id AS currentOfferId, completed_by AS completedBy, created_at AS createdAt,
        updated_at AS updatedAt
      FROM trades WHERE id = @tradeId`,
     { tradeId },
   );
   if (!row) throw new NotFoundError("trade");
-  return {
-    ...row,
-    completedBy: JSON.parse(row.completedBy),
-    offer: getOffer(queries, row.currentOfferId),
-    meetup: findMeetup(queries, tradeId),
-    createdAt: formatTimestamp(row.createdAt),
-    updatedAt: formatTimestamp(row.updatedAt),
-  };
-}
-
-/** Throws a 404 unless `userId` is a party to the trade. */
-export function getTrade(queries: Queries, userId: string, tradeId: string): Trade {
   const member = getThreadMember(queries, tradeId, userId);
   return {
-    ...getTradeRecord(queries, tradeId),
+    ...row,
+    id: tradeId,
+    threadId: member.threadId,
+    completedBy: JSON.parse(row.completedBy),
+    offer: getOffer(queries, userId, row.currentOfferId),
+    meetup: findMeetup(queries, tradeId),
     counterpart: getPublicUser(queries, member.counterpartId),
     counterpartDeleted: findUserStatus(queries, member.counterpartId) === "deleting",
     unreadCount: member.unreadCount,
     canMessage: canSendMessage(queries, member),
+    createdAt: formatTimestamp(row.createdAt),
+    updatedAt: formatTimestamp(row.updatedAt),
   };
 }
 

@@ -8,16 +8,44 @@ import type { Transaction } from "../../platform/database";
 import { HttpError } from "../../platform/httpError";
 import { isBlocked } from "../accounts/blocks";
 import { postNotice } from "../chat/messages";
-import { createNotification } from "../notifications/notifications";
-import { getTrade, getTradeRecord } from "./tradeQueries";
+import { listThreadMemberIds } from "../chat/threads";
+import { createNotification, deleteNotification } from "../notifications/notifications";
+import { getTrade } from "./tradeQueries";
 
 export interface TradeUpdate {
   state?: TradeState;
-  /** The party who made the change, or null when the system or a third user caused it. */
+  /** The user who caused the change, who need not be a party. Null for an expiry or a moderator. */
   actorId: string | null;
   notice: string;
   /** Follows the actor's name in the notification's title. Without it, the title is `notice`. */
   actionText?: string;
+}
+
+/** Sends both parties the trade as it is after the commit, without notifying them. */
+export function emitTradeUpdate(transaction: Transaction, tradeId: string): void {
+  for (const userId of listThreadMemberIds(transaction, tradeId)) {
+    transaction.emitEvent(userId, () => ({
+      type: "trade.updated",
+      data: getTrade(transaction, userId, tradeId),
+    }));
+  }
+}
+
+function notifyParty(
+  transaction: Transaction,
+  userId: string,
+  tradeId: string,
+  { notice, actionText }: TradeUpdate,
+): void {
+  const { counterpart, offer } = getTrade(transaction, userId, tradeId);
+  if (isBlocked(transaction, userId, counterpart.id)) return;
+  createNotification(transaction, userId, {
+    kind: "trade",
+    counterpartId: counterpart.id,
+    targetId: tradeId,
+    title: actionText ? `${counterpart.displayName} ${actionText}` : notice,
+    body: offer.listings.map(({ title }) => title).join(", "),
+  });
 }
 
 /** Stores the new state, posts the notice, and informs both parties. */
@@ -26,29 +54,21 @@ export function applyTradeUpdate(
   tradeId: string,
   update: TradeUpdate,
 ): void {
-  const { state = null, actorId, notice, actionText } = update;
+  const { state = null, actorId, notice } = update;
   transaction.execute(
     "UPDATE trades SET state = coalesce(@state, state), updated_at = @now WHERE id = @tradeId",
-    {
-      tradeId,
-      state,
-      now: transaction.now,
-    },
+    { tradeId, state, now: transaction.now },
   );
   postNotice(transaction, tradeId, notice, actorId);
+  emitTradeUpdate(transaction, tradeId);
 
-  const { proposerId, responderId } = getTradeRecord(transaction, tradeId);
-  for (const userId of [proposerId, responderId]) {
-    const trade = getTrade(transaction, userId, tradeId);
-    transaction.emitEvent(userId, { type: "trade.updated", data: trade });
-    if (userId === actorId || isBlocked(transaction, proposerId, responderId)) continue;
-    createNotification(transaction, userId, {
-      kind: "trade",
-      actorId,
-      targetId: tradeId,
-      title: actionText ? `${trade.counterpart.displayName} ${actionText}` : notice,
-      body: trade.offer.listings.map(({ title }) => title).join(", "),
-    });
+  for (const userId of listThreadMemberIds(transaction, tradeId)) {
+    if (userId === actorId) {
+      // The actor's earlier notification describes a state that this update has replaced.
+      deleteNotification(transaction, userId, { kind: "trade", targetId: tradeId });
+    } else {
+      notifyParty(transaction, userId, tradeId, update);
+    }
   }
 }
 
