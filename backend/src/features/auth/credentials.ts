@@ -2,16 +2,14 @@ import { SOCKET_CLOSE_UNAUTHORIZED } from "@overfence/contract";
 import type { Transaction } from "../../platform/database";
 import { getProfile } from "../accounts/profile";
 import { hashEmail } from "./emailCodeLimits";
-import { SESSION_IDLE_TIMEOUT_MS } from "./sessions";
+import { deleteExpiredSessions } from "./sessions";
 
 export function deleteExpiredCredentials(transaction: Transaction): void {
   const { now } = transaction;
   transaction.execute("DELETE FROM email_codes WHERE expires_at <= @now", { now });
   transaction.execute("DELETE FROM email_code_events WHERE expires_at <= @now", { now });
   transaction.execute("DELETE FROM passkey_challenges WHERE expires_at <= @now", { now });
-  transaction.execute("DELETE FROM sessions WHERE last_used_at <= @cutoff", {
-    cutoff: now - SESSION_IDLE_TIMEOUT_MS,
-  });
+  deleteExpiredSessions(transaction);
 }
 
 /** Removes every way to sign in as `userId`. A suspended user's address cannot sign up again. */

@@ -9,25 +9,38 @@ export interface CodeRequester {
   ipHash: string;
 }
 
-// The per-address limit exceeds the per-pair limit, so that one IP address cannot lock a user out.
-const CODE_LIMITS = {
+type CodeEventKind = "request" | "failure";
+
+interface CodeLimit {
+  windowMs: number;
+  /** The maximum number of events that may match each SQL condition within `windowMs`. */
+  quotas: { condition: string; maxCount: number }[];
+  message: string;
+}
+
+const SAME_EMAIL = "email_hash = @emailHash";
+const SAME_IP = "ip_hash = @ipHash";
+
+// The quota per address exceeds the quota per pair, so that one IP address cannot lock a user out.
+const CODE_LIMITS: Record<CodeEventKind, CodeLimit> = {
   request: {
     windowMs: HOUR_MS,
-    maxPerPair: 5,
-    maxPerEmail: 20,
-    maxPerIp: 60,
+    quotas: [
+      { condition: `${SAME_EMAIL} AND ${SAME_IP}`, maxCount: 5 },
+      { condition: SAME_EMAIL, maxCount: 20 },
+      { condition: SAME_IP, maxCount: 60 },
+    ],
     message: "You've asked for too many codes. Try again in an hour.",
   },
   failure: {
     windowMs: DAY_MS,
-    maxPerPair: 20,
-    maxPerEmail: 80,
-    maxPerIp: Infinity,
+    quotas: [
+      { condition: `${SAME_EMAIL} AND ${SAME_IP}`, maxCount: 20 },
+      { condition: SAME_EMAIL, maxCount: 80 },
+    ],
     message: "Too many wrong codes. Try again tomorrow, or use a passkey.",
   },
 };
-
-type CodeEventKind = keyof typeof CODE_LIMITS;
 
 export function hashEmail(queries: Queries, email: string): string {
   return computeKeyedHash(queries, "email", email);
@@ -49,16 +62,15 @@ export function assertBelowCodeLimit(
   kind: CodeEventKind,
   requester: CodeRequester,
 ): void {
-  const limit = CODE_LIMITS[kind];
-  const limitReached = transaction.getValue(
-    `SELECT total(email_hash = @emailHash AND ip_hash = @ipHash) >= @maxPerPair
-       OR total(email_hash = @emailHash) >= @maxPerEmail
-       OR total(ip_hash = @ipHash) >= @maxPerIp
-     FROM email_code_events
-     WHERE (email_hash = @emailHash OR ip_hash = @ipHash) AND kind = @kind AND expires_at > @now`,
-    { ...requester, ...limit, kind, now: transaction.now },
-  );
-  if (limitReached) throw new HttpError(429, "rate_limited", limit.message);
+  const { quotas, message } = CODE_LIMITS[kind];
+  for (const { condition, maxCount } of quotas) {
+    const isExhausted = transaction.getValue(
+      `SELECT count(*) >= @maxCount FROM email_code_events
+       WHERE ${condition} AND kind = @kind AND expires_at > @now`,
+      { ...requester, maxCount, kind, now: transaction.now },
+    );
+    if (isExhausted) throw new HttpError(429, "rate_limited", message);
+  }
 }
 
 export function insertCodeEvent(

@@ -88,14 +88,11 @@ export function signInWithEmailCode(
   const requester = identifyRequester(database, email, ipAddress);
   const signInResult = database.runTransaction((transaction) => {
     if (!consumeEmailCode(transaction, requester, code)) return undefined;
-    if (
-      transaction.getValue(
-        "SELECT 1 FROM suspended_emails WHERE email_hash = @emailHash",
-        requester,
-      )
-    ) {
-      throw createSuspendedError();
-    }
+    const isSuspended = transaction.getValue(
+      "SELECT 1 FROM suspended_emails WHERE email_hash = @emailHash",
+      requester,
+    );
+    if (isSuspended) throw createSuspendedError();
     return createSession(transaction, findOrCreateUser(transaction, email), config.currency);
   });
   if (!signInResult) {

@@ -136,8 +136,9 @@ export async function signInWithPasskey(
   if (!verified) throwInvalidPasskeyError();
 
   return context.database.runTransaction((transaction) => {
-    if (!updateSignatureCounter(transaction, credential.id, authenticationInfo.newCounter))
+    if (!updateSignatureCounter(transaction, credential.id, authenticationInfo.newCounter)) {
       throwInvalidPasskeyError();
+    }
     return createSession(transaction, credential.userId, context.config.currency);
   });
 }

@@ -11,8 +11,12 @@ import { deleteSession } from "./sessions";
 export function registerAuthRoutes(app: FastifyInstance): void {
   const { context } = app;
 
-  registerRoute(app, requestEmailCodeEndpoint, ({ body, request }) =>
-    sendEmailCode(context, body.email, request.ip),
+  // Failed deliveries do not count against the code limits, so the request limit bounds them.
+  registerRoute(
+    app,
+    requestEmailCodeEndpoint,
+    ({ body, request }) => sendEmailCode(context, body.email, request.ip),
+    { rateLimit: "requests" },
   );
   registerRoute(
     app,

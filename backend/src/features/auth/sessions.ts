@@ -9,6 +9,7 @@ import { getProfile } from "../accounts/profile";
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 // Bounds how often a read request causes a write.
 const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
+const TOKEN_BYTE_COUNT = 32;
 
 export interface Session {
   tokenHash: string;
@@ -31,14 +32,10 @@ export function createSession(
   userId: string,
   currency: string,
 ): SignInResult {
-  const token = randomBytes(32).toString("base64url");
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
   transaction.execute(
     "INSERT INTO sessions (token_hash, user_id, last_used_at) VALUES (@tokenHash, @userId, @now)",
-    {
-      tokenHash: hashToken(token),
-      userId,
-      now: transaction.now,
-    },
+    { tokenHash: hashToken(token), userId, now: transaction.now },
   );
   return { token, user: { ...getProfile(transaction, userId), currency } };
 }
@@ -73,4 +70,12 @@ export function renewSession(
 export function deleteSession(transaction: Transaction, userId: string, tokenHash: string): void {
   transaction.execute("DELETE FROM sessions WHERE token_hash = @tokenHash", { tokenHash });
   transaction.closeSockets(userId, SOCKET_CLOSE_UNAUTHORIZED, tokenHash);
+}
+
+export function deleteExpiredSessions(transaction: Transaction): void {
+  const sessions = transaction.getRows<Pick<Session, "userId" | "tokenHash">>(
+    "SELECT user_id AS userId, token_hash AS tokenHash FROM sessions WHERE last_used_at <= @cutoff",
+    { cutoff: transaction.now - SESSION_IDLE_TIMEOUT_MS },
+  );
+  for (const { userId, tokenHash } of sessions) deleteSession(transaction, userId, tokenHash);
 }
