@@ -28,6 +28,8 @@ export interface ItemEntry extends CatalogEntry {
   parent?: string;
   /** Other words that name this item, or a close relative, in a hint. */
   synonyms?: string[];
+  /** Catalog words that describe this item when the photo shows it: "flat tyre" for a bike. */
+  parts?: string[];
   /** Whether the plural counts as "a pair of". */
   isPair?: boolean;
   /** True of any such item. Defaults to the parent's. */

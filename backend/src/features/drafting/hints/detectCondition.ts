@@ -23,7 +23,7 @@ const NEUTRAL_PATTERN = compilePhrases(
   `(?:bought|was|when|from) (?:it |them )?(?:brand |as )?new`,
   `missing ${PACKAGING}|${PACKAGING} (?:is |are )?${FLAW}`,
   "(?:drainage|\\d+) holes?|hole punch|stained glass|ripped jeans|m\\d chip|mark (?:\\d|i+|iv)",
-  "marks (?:and|&) spencer|sticky notes|(?:for|makes|cooks) (?:\\w+ )?chips",
+  "marks (?:and|&) spencer|sticky notes|(?:drum|hockey|walking|usb) sticks|baby rattles|(?:for|makes|cooks) (?:\\w+ )?chips",
   "loose (?:fit|leaf|covers?)|mint green|(?:to|evening|casual|formal) wear|(?:be|from) (?:worn|scratch)",
 );
 const LIGHT_USE_PATTERN = compilePhrases(

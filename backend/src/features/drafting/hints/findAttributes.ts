@@ -1,4 +1,5 @@
 import type { Clause } from "./clauses";
+import type { Token } from "./lexicon";
 import { ATTRIBUTE_CLASSES, hasClass, joinStandardText } from "./tokens";
 
 /** A clause that belongs in the title. */
@@ -21,7 +22,7 @@ const MODEL_NAME_PATTERN = /^\p{Lu}|\d/u;
 const MAX_ATTRIBUTE_TOKEN_COUNT = 3;
 
 /** Whether the clause is only adjectives, or a brand with its model: "dark blue", "Trek FX 2". */
-function isAttributeClause({ tokens }: Clause): boolean {
+function isAttributeClause(tokens: Token[]): boolean {
   const hasBrand = hasClass(tokens[0], "brand");
   return (
     tokens.length <= MAX_ATTRIBUTE_TOKEN_COUNT &&
@@ -32,12 +33,15 @@ function isAttributeClause({ tokens }: Clause): boolean {
   );
 }
 
-/** Returns at most one clause of each attribute class, in the order of English adjectives. */
+/** Returns adjectives in their English order. Skips lists of one class, such as "red, blue". */
 export function findAdjectives(clauses: Clause[]): Attribute[] {
-  const attributeClauses = clauses.filter(isAttributeClause);
   return ATTRIBUTE_CLASSES.flatMap((wordClass) => {
-    const clause = attributeClauses.find(({ tokens }) => hasClass(tokens[0], wordClass));
-    return clause ? { clause, text: joinStandardText(clause.tokens) } : [];
+    const [clause, secondClause] = clauses.filter(
+      ({ tokens }) =>
+        hasClass(tokens[0], wordClass) && (isAttributeClause(tokens) || tokens[1]?.text === "and"),
+    );
+    if (!clause || secondClause || !isAttributeClause(clause.tokens)) return [];
+    return { clause, text: joinStandardText(clause.tokens) };
   });
 }
 

@@ -1,3 +1,4 @@
+import pluralize from "pluralize";
 import { getRootItem } from "../catalog/catalog";
 import type { Recognition } from "../recognition/recognizePhoto";
 import type { Clause } from "./clauses";
@@ -31,16 +32,32 @@ function describesPart({ nameTokens, head, restTokens }: ItemPhrase): boolean {
   return Boolean(isPart) && hasPredicate;
 }
 
-/** Whether the phrase could as well be a detail of another item: "new battery", "glass top". */
-function isUncertainName({ nameTokens, head }: ItemPhrase, isFirstClause: boolean): boolean {
+/** An ambiguous word reads as a verb in "suits beginners", and as a feature in "glass top". */
+function suggestsOtherMeaning({ nameTokens, head, restTokens }: ItemPhrase): boolean {
+  const isLastWord = head === nameTokens.at(-1) && restTokens.length === 0;
+  return !isLastWord || hasClass(nameTokens.at(-2), "size", "style", "colour", "material");
+}
+
+/** Whether the phrase could as well be a detail of another item: "new battery", "3 drawers". */
+function isUncertainName(phrase: ItemPhrase, isFirstClause: boolean): boolean {
+  const { nameTokens, head } = phrase;
   const [firstToken] = nameTokens;
-  if (head.isAmbiguous) return true;
-  if (!nameTokens.at(-1)?.isPart) return false;
+  if (head.isAmbiguous && suggestsOtherMeaning(phrase)) return true;
+  if (!head.isAmbiguous && !nameTokens.at(-1)?.isPart) return false;
   return (
     !isFirstClause ||
     hasClass(firstToken, "state", "quantifier", ...FLAW_CLASSES) ||
     NUMBER_PATTERN.test(firstToken?.text ?? "")
   );
+}
+
+/** Whether the phrase is a part of the pictured item, with a remark: "flat tyre", "E27 bulb". */
+function describesPhotoItem(phrase: ItemPhrase, { items: [photoItem] }: Recognition): boolean {
+  const { nameTokens, head, restTokens } = phrase;
+  const parts = (photoItem && getRootItem(photoItem).parts) ?? [];
+  const hasRemark = nameTokens.length + restTokens.length > 1;
+  const isForOtherItem = restTokens[0]?.text === "for";
+  return hasRemark && !isForOtherItem && parts.includes(pluralize.singular(head.text));
 }
 
 function isConsistentWithPhoto({ head }: ItemPhrase, { items, error }: Recognition): boolean {
@@ -60,7 +77,7 @@ export function findNamingClause(
 ): NamingClause | undefined {
   for (const [index, clause] of clauses.entries()) {
     const phrase = parseItemPhrase(clause.tokens);
-    if (!phrase || describesPart(phrase)) continue;
+    if (!phrase || describesPart(phrase) || describesPhotoItem(phrase, recognition)) continue;
     const needsPhoto =
       isUncertainName(phrase, index === 0) || continuesList(clause, clauses.slice(0, index));
     if (!needsPhoto || isConsistentWithPhoto(phrase, recognition)) return { clause, phrase };

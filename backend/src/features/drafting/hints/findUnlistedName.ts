@@ -1,13 +1,13 @@
-import pluralize from "pluralize";
 import type { Clause } from "./clauses";
-import { INFLECTED_WORD_PATTERN } from "./itemPhrase";
+import { ADJECTIVE_PATTERN } from "./itemPhrase";
 import type { Token } from "./lexicon";
 import { ATTRIBUTE_CLASSES, dropIntroduction, hasClass, isItemToken } from "./tokens";
+import { GENERIC_NOUNS } from "./vocabulary";
 
 export interface UnlistedName {
   clause: Clause;
   tokens: Token[];
-  /** "It's a theremin" is a name for certain; "Theremin" alone might be a brand. */
+  /** "It's a theremin" and "candyfloss machine" are names; "Theremin" alone might be a brand. */
   isCertain: boolean;
 }
 
@@ -28,7 +28,10 @@ export function findUnlistedName([clause]: Clause[]): UnlistedName | undefined {
     tokens.every((token) =>
       token.wordClass ? hasClass(token, ...ATTRIBUTE_CLASSES) : WORD_PATTERN.test(token.text),
     ) &&
-    !INFLECTED_WORD_PATTERN.test(pluralize.singular(noun.text.toLowerCase()));
-  const isCertain = clause.tokens.some((token) => hasClass(token, "article"));
+    !ADJECTIVE_PATTERN.test(noun.text.toLowerCase());
+  const isCompound =
+    GENERIC_NOUNS.includes(noun.text.toLowerCase()) &&
+    tokens.slice(0, -1).some((token) => !token.wordClass);
+  const isCertain = isCompound || clause.tokens.some((token) => hasClass(token, "article"));
   return isName ? { clause, tokens, isCertain } : undefined;
 }

@@ -21,14 +21,16 @@ export interface ItemPhrase {
 
 const AND_PATTERN = /^(?:and|&|\+)$/i;
 const UNIT_PATTERN = /^(?:months|years|inches|litres|liters|metres|meters|lbs|pieces)$/;
-// An unknown lower-case word with such an ending is more often a verb or an adjective than a noun.
-export const INFLECTED_WORD_PATTERN = /^\p{Ll}+(?:s|ed|ing|y|ble|ful)$/u;
+// An unknown lower-case word with such an ending is seldom a noun.
+export const ADJECTIVE_PATTERN = /^\p{Ll}+(?:ed|ly|ble|ful|less)$/u;
+const VERB_OR_NOUN_PATTERN = /^\p{Ll}+(?:s|ing)$/u;
 
 /** Whether `token` extends a name beyond its head, as in "iPhone 12 Pro" or "guitar strap". */
-function continuesName(token: Token): boolean {
+function continuesName(token: Token, isLastToken: boolean): boolean {
   if (token.isPart || UNIT_PATTERN.test(token.text)) return true;
   if (token.wordClass) return hasClass(token, ...ATTRIBUTE_CLASSES);
-  return !AND_PATTERN.test(token.text) && !INFLECTED_WORD_PATTERN.test(token.text);
+  if (VERB_OR_NOUN_PATTERN.test(token.text)) return isLastToken;
+  return !AND_PATTERN.test(token.text) && !ADJECTIVE_PATTERN.test(token.text);
 }
 
 /** Returns the index of the last noun of the first compound: "bike", not "tyres", in "bike new tyres". */
@@ -61,7 +63,7 @@ export function parseItemPhrase(clauseTokens: Token[]): ItemPhrase | undefined {
   const isList = AND_PATTERN.test(followingTokens[0]?.text ?? "");
   const extensionLength = isList
     ? followingTokens.findLastIndex((token) => isItemToken(token) || token.isPart) + 1
-    : takeUntil(followingTokens, (token) => !continuesName(token)).length;
+    : takeUntil(followingTokens, (token) => !continuesName(token, token === tokens.at(-1))).length;
   const nameLength = headIndex + 1 + extensionLength;
   return { nameTokens: tokens.slice(0, nameLength), head, restTokens: tokens.slice(nameLength) };
 }

@@ -23,7 +23,7 @@ export interface Token extends Term {
 }
 
 const MAX_TERM_WORD_COUNT = 4;
-const IGNORED_CHARACTERS_PATTERN = /[\s.:'’\p{Pd}\p{Mark}\p{Extended_Pictographic}]/gu;
+const IGNORED_CHARACTERS_PATTERN = /[\s./:'’\p{Pd}\p{Mark}\p{Extended_Pictographic}]/gu;
 
 /** Gives "T-shirt", "t shirt" and "TSHIRT" the same key. */
 export function createTermKey(text: string): string {

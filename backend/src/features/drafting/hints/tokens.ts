@@ -57,7 +57,9 @@ export function joinTypedText(tokens: Token[]): string {
 
 /** Joins `tokens` in their standard spelling, except that "for kids" gains no apostrophe. */
 export function joinStandardText(tokens: Token[]): string {
-  return tokens
-    .map((token) => (hasClass(token, "audience") ? token.typedText.toLowerCase() : token.text))
-    .join(" ");
+  const words = tokens.map((token, index) => {
+    const isObject = hasClass(token, "audience") && hasClass(tokens[index - 1], "preposition");
+    return isObject ? token.typedText.toLowerCase() : token.text;
+  });
+  return words.join(" ");
 }

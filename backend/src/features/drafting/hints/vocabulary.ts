@@ -14,13 +14,13 @@ export const WORDS_BY_CLASS = {
     here's, selling, swapping, trading, offering, giving away, getting rid of, for sale, for swap,
     for trade, to swap, up for swap, looking to swap, I want to swap, I offer, I can offer, I give,
     I can give, I do, I can do, I provide, actually, just, the, this, these, my, our, son's, daughter's,
-    husband's, wife's, mum's, mom's, dad's`),
+    husband's, wife's, mum's, mom's, dad's, got, anyone want, does anyone want`),
   article: splitList("a, an"),
   copula: splitList("is, are, was, were"),
   verb: splitList(`
     has, have, had, needs, need, works, work fine, work well, runs, rides, plays, sounds, looks,
     feels, smells, folds, charges, turns, makes, takes, keeps, goes, gets, shows, uses, measures,
-    sleeps, does, do, can, could, will, would, should, must, may, might, got, bought, purchased,
+    sleeps, does, do, can, could, will, would, should, must, may, might, bought, purchased,
     made, kept, stored, replaced, serviced, tested, want, wants, wanted, looking, seeking, swap,
     trade, prefer, bring, collect, pick up, deliver, please, I, I'd, I'll, I've, we, you, your, it,
     they, own, happy to, teach, fix`),
@@ -33,7 +33,7 @@ export const WORDS_BY_CLASS = {
     included, not included, provided, missing, lost, sold separately, too, as well, thrown in`),
   preposition: splitList(`
     with, without, for, in, on, at, from, by, of, to, like, as, near, around, over, under, after,
-    before, since, until, during, every, via, inside, that, which`),
+    before, since, until, during, every, via, inside, into, onto, about, plus, than, that, which`),
   conjunction: splitList("but, or, so, though, although, because, if, when, except"),
   /** Turns the preceding noun into an adjective: "dishwasher safe". */
   suffix: splitList(`
@@ -53,13 +53,14 @@ export const WORDS_BY_CLASS = {
     ideal, suitable, mint, fair, fine, ok, okay, clean, condition, top condition, top quality,
     lovely, nice, beautiful, comfy, comfortable, sturdy, original, matching, complete, second-hand,
     bargain, gift, present, classic, beauty, collection only, pickup, delivery, available, cheap,
-    hello, hi, thanks`),
+    real, workhorse, steal, gem, heirloom, project, full, whole, dirty, dusty, heavy, noisy,
+    moving, moving house, downsizing, upgrading, amazing, stunning, hello, hi, thanks`),
   majorFlaw: splitList(`
     broken, cracked, crack, cracks, damaged, damage, faulty, fault, faults, torn, tear, tears,
     ripped, rip, rips, stained, stain, stains, rusty, rusted, rust, chipped, chip, chips, dented,
     dent, dents, hole, holes, leaks, leaking, leaky, wobbly, wobbles, bent, warped, smashed,
     shattered, snapped, stuck, sticky, jammed, frayed, peeling, mouldy, moldy, puncture,
-    punctured, burnt, flickers, tatty, loose`),
+    punctured, burnt, flickers, tatty, loose, sticks, squeaks, creaks, rattles, skips`),
   minorFlaw: splitList(`
     scratched, scratch, scratches, scuffed, scuff, scuffs, marked, mark, marks, wear and tear, wear,
     worn, faded, fading, bobbling, pilling, blemish, blemishes, creased, discoloured, discolored`),
@@ -68,6 +69,7 @@ export const WORDS_BY_CLASS = {
     twin, queen, king, queen size, king size, super king, full size, half size`),
   style: splitList(`
     vintage, antique, retro, mid-century, modern, rustic, old, round, square, oval, striped, floral,
+    leopard print, animal print,
     folding, foldable, portable, adjustable, extendable, cordless, wireless, electric, waterproof,
     lightweight, outdoor, indoor`),
   craft: splitList(`
@@ -94,7 +96,7 @@ export const WORDS_BY_CLASS = {
     daily, minute, minutes, hour, hours, years, weekend, weekends, weekdays, mornings, afternoons,
     evening, evenings, Mondays, Tuesdays, Wednesdays, Thursdays, Fridays, Saturdays, Sundays,
     Saturday, Sunday, flexible, patient, reliable, experience, experienced, qualified, professional,
-    all levels, all ages`),
+    all levels, all ages, adults, teens, anyone, anything, everything, most things`),
 };
 
 export type WordClass = keyof typeof WORDS_BY_CLASS;
@@ -113,4 +115,8 @@ export const PART_NOUNS = splitList(`
 export const AMBIGUOUS_NOUNS = splitList(`
   top, light, seat, suit, print, picture, frame, chest, fabric, canvas, cycle, ring, slide, swing,
   paint, bass, vinyl, runner, throw, tie, game, cutting, portrait, bath, shower, shed, flats, cords,
-  fork, car, van, bust, polo, figures, tree`);
+  fork, car, van, bust, polo, figures, tree, mobile, clutch, rope, thread`);
+
+/** Nouns that make a name of any word before them: "fondue set", "candyfloss machine". */
+export const GENERIC_NOUNS = splitList(`
+  set, kit, machine, maker, unit, station, system, equipment, dispenser, cleaner, player, board`);

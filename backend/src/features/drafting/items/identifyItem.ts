@@ -71,6 +71,16 @@ function identifyFromHint(clauses: Clause[], evidence: Evidence): ItemIdentity |
     return { ...identifyPhrase(phrase, evidence), clause, restTokens: phrase.restTokens };
   }
 
+  // "My kids outgrew this scooter" names the item in mid-sentence.
+  const mention = clauses
+    .flatMap(({ tokens }) => tokens)
+    .find(
+      (token, index, tokens) =>
+        isItemToken(token) && /^(?:this|these)$/.test(tokens[index - 1]?.text ?? ""),
+    );
+  if (mention)
+    return identifyPhrase({ nameTokens: [mention], head: mention, restTokens: [] }, evidence);
+
   // An unknown word may be a breed or a make of gun, so it never overrides `prohibited`.
   const { error } = evidence.recognition;
   const unlisted = findUnlistedName(clauses);

@@ -1,7 +1,7 @@
 import { getRootItem } from "../catalog/catalog";
 import { joinClauses, type Clause } from "../hints/clauses";
 import { findAdjectives, findMeasurements } from "../hints/findAttributes";
-import type { Token } from "../hints/lexicon";
+import { createTermKey, type Token } from "../hints/lexicon";
 import {
   ATTRIBUTE_CLASSES,
   hasClass,
@@ -56,7 +56,10 @@ export function writeItemText(identity: ItemIdentity, clauses: Clause[]): Listin
   const { name, noun, item, isVerbatim, restTokens = [] } = identity;
   if (isVerbatim) {
     const opening = `${name.replace(/(?<=[^.,!?])[.,!?]+$/, "")}, as pictured`;
-    const description = formatDescription([opening, ...joinClauses(clauses)]);
+    const remarks = clauses.filter(
+      ({ tokens }) => createTermKey(joinTypedText(tokens)) !== createTermKey(name),
+    );
+    const description = formatDescription([opening, ...joinClauses(remarks)]);
     return { title: formatTitle(name), description };
   }
 

@@ -28,13 +28,7 @@ export interface SkillPhrase {
   offer: string;
 }
 
-const TEACHING_SUFFIX_PATTERN = / (?:lessons|classes|tutoring|coaching|sessions)$/;
-const OFFER_PATTERN =
-  /^(?:i |we |i'm |i am )?(?:can|will|i'll|happy to|able to|offering to)\b|^i \w+ your\b/i;
-const TEACHING_VERB_PATTERN =
-  /\b(?:teach|teaching|tutor|coach|learn) (?:you )?(?:how )?(?:to )?(?:play |speak )?(.+)/i;
-const REPAIR_VERB_PATTERN = /\b(?:fix|fixing|repair|repairing|mend|service) (?:your )?(.+)/i;
-const HELP_VERB_PATTERN = /\bhelp (?:you |out )?with (?:your )?(.+)/i;
+export const TEACHING_SUFFIX_PATTERN = / (?:lessons|classes|tutoring|coaching|sessions)$/;
 
 /** Returns the skill that `token` names or suggests. */
 export function findTokenSkill(token: Token): SkillEntry | undefined {
@@ -72,9 +66,18 @@ function completeName(nameTokens: Token[], topic: SkillTopic | undefined): strin
   return joinMidSentence(nameTokens.toSpliced(activityIndex, 0, ...tokenizeText(topicText)));
 }
 
+/** Returns a leading preposition with its object: "for kids" from "for kids weekday evenings". */
+function getTitleSuffix(restTokens: Token[]): string {
+  const object = takeUntil(takeNounPhrase(restTokens.slice(1)), (token, index) => {
+    const isRemark = hasClass(token, "arrangement", "state") && token.text !== "beginners";
+    return index > 0 && isRemark;
+  });
+  return object.length > 0 ? joinStandardText(restTokens.slice(0, 1 + object.length)) : "";
+}
+
 export function parseSkillPhrase(
   clauseTokens: Token[],
-  topic: SkillTopic | undefined,
+  topic?: SkillTopic,
 ): SkillPhrase | undefined {
   const tokens = dropIntroduction(clauseTokens);
   const lastIndex = takeNounPhrase(tokens).findLastIndex(
@@ -94,43 +97,11 @@ export function parseSkillPhrase(
   const name = hasOwnTopic ? joinStandardText(nameTokens) : completeName(nameTokens, topic);
   if (!name) return undefined;
 
-  const object = takeUntil(
-    takeNounPhrase(objectTokens),
-    (token, index) =>
-      index > 0 && hasClass(token, "arrangement", "state") && !/^beginner/.test(token.text),
-  );
-  const hasTitleObject = (hasOwnTopic || nextToken?.text === "for") && object.length > 0;
-  const title = hasTitleObject ? `${name} ${nextToken?.text} ${joinStandardText(object)}` : name;
+  const hasTitleSuffix = hasOwnTopic || nextToken?.text === "for";
+  const title = hasTitleSuffix ? `${name} ${getTitleSuffix(restTokens)}`.trim() : name;
   return {
     name: hasOwnTopic ? title : name,
     title,
     offer: `${name} ${joinTypedText(restTokens)}`.trim(),
   };
-}
-
-function findVerbObject(text: string, verbPattern: RegExp): Token[] {
-  return dropIntroduction(tokenizeText(verbPattern.exec(text)?.[1] ?? ""));
-}
-
-/** Names the service in a sentence such as "I can fix bikes" or "happy to walk your dog". */
-export function parseSkillStatement(tokens: Token[]): string | undefined {
-  const text = joinTypedText(tokens);
-  const taughtTokens = findVerbObject(text, TEACHING_VERB_PATTERN);
-  const taughtTopic = taughtTokens.find(findTokenSkill);
-  if (taughtTopic) {
-    const skill = findTokenSkill(taughtTopic);
-    const isExact =
-      skill?.name.startsWith(taughtTopic.text) && TEACHING_SUFFIX_PATTERN.test(skill.name);
-    return isExact ? skill?.name : `${taughtTopic.text} lessons`;
-  }
-  const taughtSubject = takeUntil(taughtTokens, (token) => token.wordClass !== undefined);
-  if (taughtSubject.length > 0) return `${joinStandardText(taughtSubject)} lessons`;
-
-  const repairedThing = joinStandardText(takeNounPhrase(findVerbObject(text, REPAIR_VERB_PATTERN)));
-  if (repairedThing) return `${repairedThing.split(" ").map(pluralize.singular).join(" ")} repairs`;
-
-  const helpTopic = joinStandardText(takeNounPhrase(findVerbObject(text, HELP_VERB_PATTERN)));
-  if (helpTopic) return `help with ${helpTopic}`;
-
-  return OFFER_PATTERN.test(text) ? tokens.map(findTokenSkill).find(Boolean)?.name : undefined;
 }

@@ -9,7 +9,8 @@ const MASS_NOUNS = splitList(`
   aftershave, art, artwork, backgammon, bedding, bread, bunting, chess, chutney, clothing, cologne,
   compost, crockery, cutlery, Duplo, embroidery, equipment, fabric, firewood, flooring, food, fruit,
   furniture, gear, honey, ink, jam, jewellery, jewelry, Lego, linen, luggage, lumber, macramé,
-  make-up, manure, marmalade, Monopoly, mulch, music, paint, percussion, perfume, Playmobil, polish,
+  make-up, manure, marmalade, memorabilia,
+  Monopoly, mulch, music, paint, percussion, perfume, Playmobil, polish,
   pottery, produce, RAM, rhubarb, Scrabble, shampoo, shelving, skincare, soap, sourdough,
   stained glass, stationery, storage, tackle, timber, topsoil, veg, vinyl, wallpaper, wool, yarn`);
 
@@ -18,7 +19,8 @@ const MASS_NOUN_PATTERN = new RegExp(`(?:(?:^| )(?:${MASS_NOUNS.join("|")})|ware
 const VOWEL_SOUND_PATTERNS = [/^(?!uk|uni|us|ut|eu|one)[aeiou]/i, /^(?:[FHLMNRS][A-Z]|X)/];
 
 export function isPluralNoun(noun: string): boolean {
-  return noun.endsWith("s") && !noun.endsWith("lens") && pluralize.isPlural(noun);
+  const head = noun.replace(/ of .*/, "");
+  return head.endsWith("s") && !head.endsWith("lens") && pluralize.isPlural(head);
 }
 
 /** Returns "a sofa", "an oven", "a pair of boots", "books" or "cutlery". */
@@ -28,9 +30,9 @@ export function addArticle(noun: string, isPair = false): string {
   return VOWEL_SOUND_PATTERNS.some((pattern) => pattern.test(noun)) ? `an ${noun}` : `a ${noun}`;
 }
 
-/** Capitalizes the first letter, except in a word such as "iPhone". */
+/** Capitalizes the first letter, except in a word such as "iPhone" or "i5". */
 export function capitalizeText(text: string): string {
-  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+  return text.replace(/^\p{Ll}(?![\p{Lu}\d])/u, (letter) => letter.toUpperCase());
 }
 
 export function formatSentence(text: string): string {
