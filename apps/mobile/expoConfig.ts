@@ -23,6 +23,7 @@ const USAGE_TEXTS = {
 const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.ACCESS_FINE_LOCATION",
   "android.permission.ACCESS_NOTIFICATION_POLICY",
+  "android.permission.ACCESS_WIFI_STATE",
   "android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "android.permission.FOREGROUND_SERVICE",
   "android.permission.READ_EXTERNAL_STORAGE",
