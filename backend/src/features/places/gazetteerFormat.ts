@@ -2,7 +2,7 @@ import path from "node:path";
 import { GENERATED_DIRECTORY } from "../../paths";
 
 /** Increment after a change to the schema, the search keys or the build scripts. */
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 
 export const GAZETTEER_PATH = path.join(GENERATED_DIRECTORY, `gazetteer-v${FORMAT_VERSION}.sqlite`);
 
@@ -26,7 +26,8 @@ export const GAZETTEER_SCHEMA = `
     region_code TEXT NOT NULL,
     district_code TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX places_by_point ON places (lat, lng, key);
+  CREATE INDEX places_by_point ON places (lat, lng);
+  CREATE INDEX places_by_latitude_band ON places (round(lat), key, lng);
 
   CREATE TABLE place_names (
     is_alternate INTEGER NOT NULL,

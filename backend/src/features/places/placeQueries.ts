@@ -22,6 +22,7 @@ export interface NamedPlace extends PopulatedPlace {
 }
 
 const KM_PER_DEGREE = EARTH_RADIUS_KM * convertToRadians(1);
+// Less than half a degree, so that a local search spans at most two one-degree latitude bands.
 const LOCAL_SEARCH_RADIUS_KM = 50;
 const MAX_CITY_TIER = TIER_POPULATIONS.indexOf(100_000);
 const MAX_PREFIX_MATCH_COUNT = 30;
@@ -71,7 +72,8 @@ export function listLocalPlacesByPrefix(
 ): NamedPlace[] {
   return queries.getRows(
     `SELECT ${PLACE_COLUMNS}, key, 0 AS isAlternate FROM places
-     WHERE key ${PREFIX_RANGE} AND ${BOUNDING_BOX_CONDITION}
+     WHERE round(lat) IN (round(@lat - 0.5), round(@lat + 0.5))
+       AND key ${PREFIX_RANGE} AND ${BOUNDING_BOX_CONDITION}
      ORDER BY population DESC LIMIT ${MAX_PREFIX_MATCH_COUNT}`,
     { key, ...createBoundingBox(center, LOCAL_SEARCH_RADIUS_KM) },
   );
