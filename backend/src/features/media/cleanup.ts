@@ -4,6 +4,7 @@ import type { AppContext } from "../../context";
 import { getPhotoPath } from "./storePhoto";
 import type { Upload } from "./uploads";
 
+const CLEANUP_BATCH_SIZE = 1000;
 const REFERENCE_QUERY = `SELECT 1 FROM listing_photos WHERE url = @url
   UNION ALL SELECT 1 FROM users WHERE avatar_url = @url
   UNION ALL SELECT 1 FROM report_photos WHERE url = @url`;
@@ -21,10 +22,9 @@ function deleteUpload({ database, photoDirectory }: AppContext, { url, thumbUrl 
 export async function deleteOrphanedUploads(context: AppContext): Promise<void> {
   const { database, clock } = context;
   const uploads = database.getRows<Upload>(
-    "SELECT url, thumb_url AS thumbUrl FROM media WHERE cleanup_at <= @now LIMIT 1000",
-    {
-      now: clock.getTime(),
-    },
+    `SELECT url, thumb_url AS thumbUrl FROM media
+     WHERE cleanup_at <= @now LIMIT ${CLEANUP_BATCH_SIZE}`,
+    { now: clock.getTime() },
   );
   for (const upload of uploads) {
     if (database.getValue(REFERENCE_QUERY, upload)) {

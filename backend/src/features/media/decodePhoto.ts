@@ -1,6 +1,6 @@
 import { MAX_UPLOAD_MEGAPIXELS } from "@overfence/contract";
 import pLimit from "p-limit";
-import sharp, { type Metadata } from "sharp";
+import sharp, { type Metadata, type OutputInfo, type Sharp } from "sharp";
 import { HttpError } from "../../platform/httpError";
 
 /** Upright, opaque sRGB pixels with three 8-bit channels and no metadata. */
@@ -32,7 +32,8 @@ function getFormatName({ format, compression }: Metadata): string {
   return compression === "av1" ? "AVIF" : "HEIC";
 }
 
-async function validateHeader(encodedPhoto: Buffer): Promise<void> {
+/** Rejects with a 4xx unless `encodedPhoto` has a supported format and pixel count. */
+export async function validateHeader(encodedPhoto: Buffer): Promise<void> {
   const metadata = await sharp(encodedPhoto, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadableError);
@@ -52,21 +53,32 @@ async function validateHeader(encodedPhoto: Buffer): Promise<void> {
   }
 }
 
+/**
+ * Converts a photo that passed `validateHeader` to the format that `selectFormat` sets: upright,
+ * opaque, sRGB, without metadata and at most `longEdgePx`. Rejects with a 422 if it is damaged.
+ */
+export function convertPhoto(
+  encodedPhoto: Buffer,
+  longEdgePx: number,
+  selectFormat: (pipeline: Sharp) => Sharp,
+): Promise<{ data: Buffer; info: OutputInfo }> {
+  // Many phones write JPEGs that decode with warnings, so only errors and truncation fail.
+  const pipeline = sharp(encodedPhoto, { failOn: "error", autoOrient: true })
+    .resize(longEdgePx, longEdgePx, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .toColourspace("srgb");
+  return limitConcurrency(() => selectFormat(pipeline).toBuffer({ resolveWithObject: true })).catch(
+    throwUnreadableError,
+  );
+}
+
 /** Validates and fully decodes `encodedPhoto`, reduced to at most `longEdgePx`. Rejects with a 4xx. */
 export async function decodePhoto(encodedPhoto: Buffer, longEdgePx: number): Promise<DecodedPhoto> {
   await validateHeader(encodedPhoto);
-  const { data, info } = await limitConcurrency(() =>
-    // Many phones write JPEGs that decode with warnings, so only errors and truncation fail.
-    sharp(encodedPhoto, { failOn: "error", autoOrient: true })
-      .resize(longEdgePx, longEdgePx, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .toColourspace("srgb")
-      .raw()
-      .toBuffer({ resolveWithObject: true }),
-  ).catch(throwUnreadableError);
+  const { data, info } = await convertPhoto(encodedPhoto, longEdgePx, (pipeline) => pipeline.raw());
   return { pixels: data, width: info.width, height: info.height };
 }
 
-export function createPipeline({ pixels, width, height }: DecodedPhoto): ReturnType<typeof sharp> {
+export function createPipeline({ pixels, width, height }: DecodedPhoto): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }

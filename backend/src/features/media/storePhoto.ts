@@ -3,14 +3,15 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { PHOTO_LONG_EDGE_PX } from "@overfence/contract";
 import type { AppContext } from "../../context";
-import { createPipeline, decodePhoto } from "./decodePhoto";
+import { convertPhoto, validateHeader } from "./decodePhoto";
 import { insertUpload, type Upload } from "./uploads";
 
 export const MEDIA_URL_PREFIX = "/media/";
 
-const PHOTO_QUALITY = 82;
-const THUMBNAIL_LONG_EDGE_PX = 480;
-const THUMBNAIL_QUALITY = 70;
+// Optimised coding buffers the whole image in each thread, to save about 1% on a detailed photo.
+export const PHOTO_JPEG_OPTIONS = { quality: 82, optimiseCoding: false };
+export const THUMBNAIL_WEBP_OPTIONS = { quality: 70 };
+export const THUMBNAIL_LONG_EDGE_PX = 480;
 
 export function getPhotoPath(photoDirectory: string, url: string): string {
   return path.join(photoDirectory, path.basename(url));
@@ -21,16 +22,13 @@ export async function storePhoto(
   ownerId: string,
   encodedPhoto: Buffer,
 ): Promise<Upload> {
-  const photo = await decodePhoto(encodedPhoto, PHOTO_LONG_EDGE_PX);
-  const [fullSizeBytes, thumbnailBytes] = await Promise.all([
-    createPipeline(photo).jpeg({ quality: PHOTO_QUALITY }).toBuffer(),
-    createPipeline(photo)
-      .resize(THUMBNAIL_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX, {
-        fit: "inside",
-        withoutEnlargement: true,
-      })
-      .webp({ quality: THUMBNAIL_QUALITY })
-      .toBuffer(),
+  await validateHeader(encodedPhoto);
+  // Decoding twice streams the pixels. A shared pixel buffer would stay until garbage collection.
+  const [fullSize, thumbnail] = await Promise.all([
+    convertPhoto(encodedPhoto, PHOTO_LONG_EDGE_PX, (pipeline) => pipeline.jpeg(PHOTO_JPEG_OPTIONS)),
+    convertPhoto(encodedPhoto, THUMBNAIL_LONG_EDGE_PX, (pipeline) =>
+      pipeline.webp(THUMBNAIL_WEBP_OPTIONS),
+    ),
   ]);
 
   // Photos are served without authentication, so their names must be unguessable.
@@ -39,8 +37,8 @@ export async function storePhoto(
   // The row precedes the files, so that the cleanup job finds whatever a failed write leaves.
   context.database.runTransaction((transaction) => insertUpload(transaction, ownerId, upload));
   await Promise.all([
-    writeFile(getPhotoPath(context.photoDirectory, upload.url), fullSizeBytes, { flush: true }),
-    writeFile(getPhotoPath(context.photoDirectory, upload.thumbUrl), thumbnailBytes, {
+    writeFile(getPhotoPath(context.photoDirectory, upload.url), fullSize.data, { flush: true }),
+    writeFile(getPhotoPath(context.photoDirectory, upload.thumbUrl), thumbnail.data, {
       flush: true,
     }),
   ]);
