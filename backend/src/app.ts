@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import websocket from "@fastify/websocket";
 import { getHealthEndpoint, MAX_JSON_BYTES } from "@overfence/contract";
@@ -25,8 +24,10 @@ import { registerPolicyPages } from "./features/policies/routes";
 import { registerTradeRoutes } from "./features/trades/routes";
 import { handleError, handleNotFound } from "./platform/errorHandler";
 import { registerJsonParser } from "./platform/jsonParser";
+import { SingleLineLogController } from "./platform/logger";
 import { registerOpenApi } from "./platform/openApi";
 import { registerRoute } from "./platform/registerRoute";
+import { registerSecurityHeaders } from "./platform/securityHeaders";
 import { MINUTE_MS } from "./platform/time";
 
 // Allows a full-size upload over a slow mobile connection.
@@ -35,6 +36,7 @@ const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: dependencies.logger,
+    logController: new SingleLineLogController(),
     trustProxy: dependencies.config.trustProxy,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -51,10 +53,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   registerJsonParser(app);
-  // Upgrading requests would break the OpenAPI page wherever the server is reached over HTTP.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  await registerSecurityHeaders(app);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: MAX_JSON_BYTES } });
   await registerOpenApi(app);

@@ -18,27 +18,56 @@ export interface Queries {
   execute(sql: string, parameters?: object): number;
 }
 
-export function createQueries(connection: SqliteConnection): Queries {
-  const statementCache = new Map<string, Statement>();
+interface PreparedQuery {
+  /** Returns each row as an array of values. */
+  statement: Statement<[object], unknown[]>;
+  columnNames: string[];
+}
 
-  function prepareStatement<Result>(sql: string): Statement<[object], Result> {
-    let statement = statementCache.get(sql);
-    if (!statement) {
-      statement = connection.prepare(sql);
-      statementCache.set(sql, statement);
+function prepareQuery(connection: SqliteConnection, sql: string): PreparedQuery {
+  const statement = connection.prepare<[object], unknown[]>(sql);
+  if (!statement.reader) return { statement, columnNames: [] };
+  return { statement: statement.raw(), columnNames: statement.columns().map(({ name }) => name) };
+}
+
+// Building the object here takes less than half the time that better-sqlite3 needs for it.
+function createRow<Row>(columnNames: string[], values: unknown[]): Row {
+  const row: Record<string, unknown> = {};
+  columnNames.forEach((name, index) => {
+    row[name] = values[index];
+  });
+  return row as Row;
+}
+
+export function createQueries(connection: SqliteConnection): Queries {
+  const queryCache = new Map<string, PreparedQuery>();
+
+  function getQuery(sql: string): PreparedQuery {
+    let query = queryCache.get(sql);
+    if (!query) {
+      query = prepareQuery(connection, sql);
+      queryCache.set(sql, query);
     }
-    return statement as Statement<[object], Result>;
+    return query;
   }
 
   return {
-    getRow: <Row>(sql: string, parameters = {}) =>
-      prepareStatement<Row>(sql).pluck(false).get(parameters),
-    getRows: <Row>(sql: string, parameters = {}) =>
-      prepareStatement<Row>(sql).pluck(false).all(parameters),
-    getValue: <Value>(sql: string, parameters = {}) =>
-      prepareStatement<Value>(sql).pluck().get(parameters),
-    getValues: <Value>(sql: string, parameters = {}) =>
-      prepareStatement<Value>(sql).pluck().all(parameters),
-    execute: (sql, parameters = {}) => prepareStatement(sql).run(parameters).changes,
+    getRow<Row>(sql: string, parameters = {}) {
+      const { statement, columnNames } = getQuery(sql);
+      const values = statement.get(parameters);
+      return values && createRow<Row>(columnNames, values);
+    },
+    getRows<Row>(sql: string, parameters = {}) {
+      const { statement, columnNames } = getQuery(sql);
+      return statement.all(parameters).map((values) => createRow<Row>(columnNames, values));
+    },
+    getValue<Value>(sql: string, parameters = {}) {
+      return getQuery(sql).statement.get(parameters)?.[0] as Value | undefined;
+    },
+    getValues<Value>(sql: string, parameters = {}) {
+      const rows = getQuery(sql).statement.all(parameters);
+      return rows.map((values) => values[0] as Value);
+    },
+    execute: (sql, parameters = {}) => getQuery(sql).statement.run(parameters).changes,
   };
 }

@@ -52,6 +52,8 @@ export function registerRoute<E extends Endpoint>(
     method,
     url,
     config: { access, ...options },
+    // registerSecurityHeaders sets the headers of these routes.
+    helmet: false,
     schema: createRouteSchema(endpoint),
     // yup validates requests, so that forms and routes give the same messages.
     validatorCompiler: () => () => true,
