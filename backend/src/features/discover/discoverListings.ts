@@ -1,10 +1,4 @@
-import {
-  calculateDistanceKm,
-  type Coordinates,
-  type DiscoverQuery,
-  type ListingCard,
-  type Page,
-} from "@overfence/contract";
+import type { Coordinates, DiscoverQuery, ListingCard, Page } from "@overfence/contract";
 import { number, object } from "yup";
 import {
   createPage,
@@ -17,86 +11,43 @@ import {
 import type { Queries } from "../../platform/queries";
 import { getHomeArea } from "../accounts/profile";
 import { convertToCard, type CardRow } from "../listings/cards";
+import { MAX_LISTING_ID } from "../listings/searchIndex";
 import { createMatchExpression } from "../listings/searchTokens";
 import { readOptionalPoint } from "../places/area";
-import { coverCircle, decodeCell, encodeCell } from "../places/geohash";
-import { listCellCards, listOccupiedCells, MAX_LISTING_ID, type SearchFilter } from "./cellQueries";
+import { calculateDistanceMm, iterateCandidates, type Position, type Search } from "./candidates";
+import { collectVisibleCards } from "./visibleCards";
 
-interface Search extends SearchFilter {
-  center: Coordinates;
-  radiusKm: number;
-}
+const FIRST_POSITION: Position = { distanceMm: 0, id: MAX_LISTING_ID };
 
-interface RankedCell {
-  cell: number;
-  distanceKm: number;
-}
-
-const INITIAL_SEARCH_RADIUS_KM = 1;
 const cursorSchema = object({
-  cell: number()
-    .integer()
-    .min(0)
-    .max(2 ** 32 - 1)
-    .required(),
+  distanceMm: number().integer().min(0).required(),
   id: number().integer().min(0).max(MAX_LISTING_ID).required(),
 });
 
-function rankCell(center: Coordinates, cell: number): RankedCell {
-  return { cell, distanceKm: calculateDistanceKm(center, decodeCell(cell)) };
+export function createCardPage(rows: CardRow[], center: Coordinates): Page<ListingCard> {
+  const page = createPage(rows, (row) =>
+    encodeCursor({ distanceMm: calculateDistanceMm(center, row), id: Number(row.id) }),
+  );
+  return mapPage(page, (row) => convertToCard(row, center));
 }
 
-function compareCells(first: RankedCell, second: RankedCell): number {
-  return first.distanceKm - second.distanceKm || first.cell - second.cell;
-}
-
-/** Yields occupied cells nearest first from `startCell`, doubling the searched circle as needed. */
-function* iterateCells(queries: Queries, search: Search, startCell: RankedCell): Generator<number> {
-  let innerRadiusKm = -1;
-  let outerRadiusKm = startCell.distanceKm + INITIAL_SEARCH_RADIUS_KM;
-  while (innerRadiusKm < search.radiusKm) {
-    outerRadiusKm = Math.min(outerRadiusKm, search.radiusKm);
-    yield* coverCircle(search.center, outerRadiusKm)
-      .flatMap((range) => listOccupiedCells(queries, search, range))
-      .map((cell) => rankCell(search.center, cell))
-      .filter(({ distanceKm }) => distanceKm > innerRadiusKm && distanceKm <= outerRadiusKm)
-      .filter((rankedCell) => compareCells(rankedCell, startCell) >= 0)
-      .sort(compareCells)
-      .map(({ cell }) => cell);
-    innerRadiusKm = outerRadiusKm;
-    outerRadiusKm *= 2;
-  }
-}
-
-/** Orders by distance, cell and descending id. Ranks cells, because many listings share each one. */
+/** Returns a page of the active listings within the radius: nearest first, then newest first. */
 export function discoverListings(
   queries: Queries,
   viewerId: string,
   query: DiscoverQuery,
 ): Page<ListingCard> {
-  const homeArea = getHomeArea(queries, viewerId);
   const search: Search = {
-    viewerId,
-    center: readOptionalPoint(query) ?? homeArea,
-    radiusKm: query.radiusKm ?? homeArea.radiusKm,
-    category: query.category ?? null,
-    type: query.type ?? null,
-    matchExpression: query.q ? createMatchExpression(query.q) : null,
+    center: readOptionalPoint(query) ?? getHomeArea(queries, viewerId),
+    radiusKm: query.radiusKm ?? getHomeArea(queries, viewerId).radiusKm,
+    category: query.category,
+    type: query.type,
+    matchExpression: query.q ? createMatchExpression(query.q, query) : undefined,
+    start: query.cursor ? decodeCursor(cursorSchema, query.cursor) : FIRST_POSITION,
   };
   if (search.matchExpression === "") return createSinglePage([]);
 
-  const cursor = query.cursor ? decodeCursor(cursorSchema, query.cursor) : undefined;
-  const startCell = cursor ? rankCell(search.center, cursor.cell) : { cell: 0, distanceKm: 0 };
-  const rows: CardRow[] = [];
-  for (const cell of iterateCells(queries, search, startCell)) {
-    const beforeId = cell === cursor?.cell ? cursor.id : MAX_LISTING_ID;
-    rows.push(
-      ...listCellCards(queries, search, { cell, beforeId, limit: PAGE_SIZE + 1 - rows.length }),
-    );
-    if (rows.length > PAGE_SIZE) break;
-  }
-  const page = createPage(rows, (row) =>
-    encodeCursor({ cell: encodeCell(row), id: Number(row.id) }),
-  );
-  return mapPage(page, (row) => convertToCard(row, search.center));
+  const candidates = iterateCandidates(queries, search);
+  const rows = collectVisibleCards(queries, viewerId, candidates, PAGE_SIZE + 1);
+  return createCardPage(rows, search.center);
 }

@@ -12,24 +12,45 @@ export interface CellRange {
   lastCell: number;
 }
 
-// 32 bits resolve less than 0.01° on both axes, so a cell identifies exactly one rounded point.
-const CELL_BIT_COUNT = 32;
+/** An inclusive range of rows or columns of the cell grid. */
+type Span = [first: number, last: number];
+
+// A cell is the first 32 bits of a geohash: a 16-bit column interleaved with a 16-bit row. That
+// resolves less than 0.01° on both axes, so a cell identifies exactly one rounded point.
+const AXIS_BIT_COUNT = 16;
+const AXIS_LENGTH = 2 ** AXIS_BIT_COUNT;
+const ROW_HEIGHT_DEGREES = 180 / AXIS_LENGTH;
+const COLUMN_WIDTH_DEGREES = 360 / AXIS_LENGTH;
 const GEOHASH_LENGTH = 6;
-const MAX_RANGE_COUNT = 16;
 // Keeps a point that lies exactly on the circle inside the bounding box.
 const MARGIN_DEGREES = 1e-6;
+// Near a pole, a circle's bounding box is many times wider than it is high.
+const MAX_TILES_PER_ROW = 16;
 
 export function encodeGeohash({ lat, lng }: Coordinates): string {
   return ngeohash.encode(lat, lng, GEOHASH_LENGTH);
 }
 
 export function encodeCell({ lat, lng }: Coordinates): number {
-  return ngeohash.encode_int(lat, lng, CELL_BIT_COUNT);
+  return ngeohash.encode_int(lat, lng, 2 * AXIS_BIT_COUNT);
 }
 
+function getGridPoint(row: number, column: number): Coordinates {
+  return {
+    lat: (row + 0.5) * ROW_HEIGHT_DEGREES - 90,
+    lng: (((column + AXIS_LENGTH) % AXIS_LENGTH) + 0.5) * COLUMN_WIDTH_DEGREES - 180,
+  };
+}
+
+/** Returns the cell's rounded point. `ngeohash.decode_int` is too slow to call for each candidate. */
 export function decodeCell(cell: number): Coordinates {
-  const { latitude, longitude } = ngeohash.decode_int(cell, CELL_BIT_COUNT);
-  return roundCoordinates({ lat: latitude, lng: longitude });
+  let row = 0;
+  let column = 0;
+  for (let bitIndex = 0; bitIndex < AXIS_BIT_COUNT; bitIndex++) {
+    row |= ((cell >>> (2 * bitIndex)) & 1) << bitIndex;
+    column |= ((cell >>> (2 * bitIndex + 1)) & 1) << bitIndex;
+  }
+  return roundCoordinates(getGridPoint(row, column));
 }
 
 /** Returns half the height and half the width, in degrees, of the circle's bounding box. */
@@ -44,37 +65,50 @@ function calculateExtent(center: Coordinates, radiusKm: number): Coordinates {
   };
 }
 
-/** Covers the circle with at most MAX_RANGE_COUNT disjoint geohash tiles of the finest size that fits. */
+function getRowSpan(southLat: number, northLat: number): Span {
+  const firstRow = Math.floor((southLat + 90) / ROW_HEIGHT_DEGREES);
+  const lastRow = Math.floor((northLat + 90) / ROW_HEIGHT_DEGREES);
+  return [Math.max(firstRow, 0), Math.min(lastRow, AXIS_LENGTH - 1)];
+}
+
+/** The span runs past either end of the axis where it crosses the antimeridian. */
+function getColumnSpan(westLng: number, eastLng: number): Span {
+  if (eastLng - westLng >= 180) return [0, AXIS_LENGTH - 1];
+  return [
+    Math.floor((westLng + 180) / COLUMN_WIDTH_DEGREES),
+    Math.floor((eastLng + 180) / COLUMN_WIDTH_DEGREES),
+  ];
+}
+
+function getSpanLength([first, last]: Span): number {
+  return last - first + 1;
+}
+
+/** Splits the span at every multiple of `tileSize`. */
+function splitSpan([first, last]: Span, tileSize: number): Span[] {
+  const spans: Span[] = [];
+  for (let start = Math.floor(first / tileSize) * tileSize; start <= last; start += tileSize) {
+    spans.push([Math.max(first, start), Math.min(last, start + tileSize - 1)]);
+  }
+  return spans;
+}
+
+/**
+ * Covers the circle with a few disjoint, ascending ranges. Its bounding box is split along geohash
+ * tiles, and each part becomes the range from its south-west corner to its north-east corner.
+ */
 export function coverCircle(center: Coordinates, radiusKm: number): CellRange[] {
   const extent = calculateExtent(center, radiusKm);
+  const rows = getRowSpan(center.lat - extent.lat, center.lat + extent.lat);
+  const columns = getColumnSpan(center.lng - extent.lng, center.lng + extent.lng);
+  const minTileSize = Math.max(getSpanLength(rows), getSpanLength(columns) / MAX_TILES_PER_ROW);
+  const tileSize = 2 ** Math.ceil(Math.log2(minTileSize));
 
-  for (let bitCount = CELL_BIT_COUNT; ; bitCount -= 2) {
-    const tilesPerAxis = 2 ** (bitCount / 2);
-    const tileHeight = 180 / tilesPerAxis;
-    const tileWidth = 360 / tilesPerAxis;
-    const firstRow = Math.max(0, Math.floor((center.lat - extent.lat + 90) / tileHeight));
-    const lastRow = Math.min(
-      tilesPerAxis - 1,
-      Math.floor((center.lat + extent.lat + 90) / tileHeight),
-    );
-    const firstColumn = Math.floor((center.lng - extent.lng + 180) / tileWidth);
-    const lastColumn = Math.min(
-      firstColumn + tilesPerAxis - 1,
-      Math.floor((center.lng + extent.lng + 180) / tileWidth),
-    );
-    if ((lastRow - firstRow + 1) * (lastColumn - firstColumn + 1) > MAX_RANGE_COUNT) continue;
-
-    const cellsPerTile = 2 ** (CELL_BIT_COUNT - bitCount);
-    const ranges: CellRange[] = [];
-    for (let row = firstRow; row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        const wrappedColumn = (column + tilesPerAxis) % tilesPerAxis;
-        const tileLat = (row + 0.5) * tileHeight - 90;
-        const tileLng = (wrappedColumn + 0.5) * tileWidth - 180;
-        const firstCell = ngeohash.encode_int(tileLat, tileLng, bitCount) * cellsPerTile;
-        ranges.push({ firstCell, lastCell: firstCell + cellsPerTile - 1 });
-      }
-    }
-    return ranges;
-  }
+  const ranges = splitSpan(rows, tileSize).flatMap(([southRow, northRow]) =>
+    splitSpan(columns, tileSize).map(([westColumn, eastColumn]) => ({
+      firstCell: encodeCell(getGridPoint(southRow, westColumn)),
+      lastCell: encodeCell(getGridPoint(northRow, eastColumn)),
+    })),
+  );
+  return ranges.sort((first, second) => first.firstCell - second.firstCell);
 }
