@@ -81,10 +81,10 @@ export async function findReportGroup(moderator, target, status = "open") {
   return groups.find(({ targetId }) => targetId === target.id);
 }
 
-/** A new moderator reports `target`. Returns a function that applies an action to that report. */
-export async function openReview(server, targetType, target) {
+/** Reports `target`, by default as a new moderator. Returns a function that acts on the report. */
+export async function openReview(server, targetType, target, reporter = undefined) {
   const moderator = await createModerator(server);
-  await readBody(reportTarget(moderator, targetType, target));
+  await readBody(reportTarget(reporter ?? moderator, targetType, target));
   const { id } = await findReportGroup(moderator, target);
   return (action) => readBody(moderator.post(`/moderation/reports/${id}/${action}`));
 }
