@@ -32,3 +32,9 @@ test("offers a lookalike that no model has a label for", () => {
 test("ranks nothing without scores", () => {
   expect(rankNames({})).toEqual([]);
 });
+
+test("prefers the category that several labels support", () => {
+  expect(rankNames({ Chainsaw: 0.3, Projector: 0.33, Printer: 0.3, Laptop: 0.2 })[0]).toBe(
+    "projector",
+  );
+});
