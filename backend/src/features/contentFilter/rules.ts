@@ -2,7 +2,7 @@ import type { Term } from "./terms";
 import { isRejectableRole, type Role } from "./wordList";
 
 /** A term as one topic sees it. `role` is undefined for a word that the topic does not list. */
-interface TopicTerm extends Pick<Term, "boundary"> {
+interface TopicTerm extends Pick<Term, "boundary" | "isObfuscated"> {
   role?: Role;
 }
 
@@ -66,7 +66,9 @@ function findAttribute(terms: TopicTerm[], index: number): TopicTerm | undefined
 
 function isRejectedInTopic(terms: TopicTerm[], index: number): boolean {
   const role = terms[index]?.role;
-  const hasContext = hasRoleInSpan(terms, index, "context", startsSentence);
+  // Nobody disguises an innocent word.
+  const hasContext =
+    terms[index]?.isObfuscated || hasRoleInSpan(terms, index, "context", startsSentence);
   if (hasRoleInSpan(terms, index, "harmless", hasContext ? startsPhrase : startsItem)) return false;
   const governingRole = findGoverningRole(terms, index);
   const isNegated =
@@ -86,7 +88,11 @@ function isRejected(term: Term, index: number, terms: Term[]): boolean {
     if (!isRejectableRole(role)) return false;
     const topicTerms = terms
       .slice(startIndex, index + CONTEXT_TERM_COUNT + 1)
-      .map(({ boundary, roles }) => ({ boundary, role: roles.get(topic) }));
+      .map(({ boundary, isObfuscated, roles }) => ({
+        boundary,
+        isObfuscated,
+        role: roles.get(topic),
+      }));
     return isRejectedInTopic(topicTerms, index - startIndex);
   });
 }

@@ -7,8 +7,8 @@ export interface Term extends Omit<Token, "key"> {
 }
 
 function readLongestTerm(vocabulary: Vocabulary, firstToken: Token, tokens: Token[]): Term {
-  const { startIndex, endIndex, boundary } = firstToken;
-  const term: Term = { startIndex, endIndex, boundary, roles: new Map() };
+  const { startIndex, endIndex, boundary, isObfuscated } = firstToken;
+  const term: Term = { startIndex, endIndex, boundary, isObfuscated, roles: new Map() };
   let key = "";
   for (const token of tokens) {
     if (token !== firstToken && token.boundary !== "none") break;

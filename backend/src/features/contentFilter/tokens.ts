@@ -6,11 +6,13 @@ export interface Token {
   endIndex: number;
   /** The strongest punctuation between the previous word and this one. */
   boundary: "none" | "phrase" | "sentence";
+  /** True when `key` was recovered from a disguised spelling. */
+  isObfuscated?: boolean;
 }
 
-// Symbols that can replace a letter ("@mmo", "k!tten") and decimal points (".22") are part of a word.
+// Symbols that can replace a letter ("@mmo", "g*n") and decimal points (".22") are part of a word.
 const WORD_PATTERN =
-  /(?:[@$]|(?<![^\s(])\.(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}\p{Cf}$]|['’@!|](?=[\p{L}\p{N}])|(?<=\d)\.(?=\d))*/gu;
+  /(?:[@$]|(?<![^\s(])\.(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}\p{Cf}$]|['’@!|](?=[\p{L}\p{N}])|(?<=\p{L})\*+(?=\p{L})|(?<=\d)\.(?=\d))*/gu;
 const IGNORED_CHARACTER_PATTERN = /['’\p{M}\p{Cf}]/gu;
 const SENTENCE_BOUNDARY_PATTERN = /[.!?]\s|\n/;
 const PHRASE_BOUNDARY_PATTERN = /[,;:()[\]|–—]|\s-|-\s/;
