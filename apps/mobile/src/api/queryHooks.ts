@@ -25,10 +25,7 @@ export type ApiMutation<E extends Endpoint> = UseMutationResult<
 type PageItem<E extends Endpoint> = ResponseBody<E> extends Page<infer Item> ? Item : never;
 type QueryOptions<Data> = Omit<UseQueryOptions<Data>, "queryKey" | "queryFn">;
 
-interface PagedQueryOptions {
-  meta?: Record<string, unknown>;
-  gcTime?: number;
-}
+type PagedQueryOptions = Pick<UseQueryOptions, "meta" | "gcTime" | "notifyOnChangeProps">;
 
 interface MutationOptions<E extends Endpoint> {
   /** The GET endpoints whose cached responses the mutation outdates. */
@@ -46,12 +43,16 @@ export function getQueryKey(endpoint: Endpoint, input: object = {}): QueryKey {
   return [endpoint.url, input];
 }
 
+/** Without `queryKey`, invalidates every query. */
+export function restartQueries(queryClient: QueryClient, queryKey?: QueryKey): void {
+  // Invalidation alone reuses a first fetch that is in flight, whose response may be outdated.
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
 export function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): void {
-  for (const endpoint of endpoints) {
-    const filter = { queryKey: getQueryKey(endpoint) };
-    // Invalidation alone reuses a first fetch that is in flight, whose response may be outdated.
-    void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
-  }
+  for (const endpoint of endpoints) restartQueries(queryClient, getQueryKey(endpoint));
 }
 
 export function useApiQuery<E extends Endpoint>(

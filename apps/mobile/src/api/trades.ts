@@ -31,6 +31,12 @@ export function useTrades(tab: TradeTab): PagedQuery<Trade> {
   return usePagedQuery(listTradesEndpoint, { query: { tab } }, PERSISTED_QUERY);
 }
 
+/** Makes the active trades available offline, even if their tab has never been opened. */
+export function useKeepActiveTradesCached(): void {
+  const options = { ...PERSISTED_QUERY, notifyOnChangeProps: [] };
+  usePagedQuery(listTradesEndpoint, { query: { tab: "active" } }, options);
+}
+
 function findListedTrade(queryClient: QueryClient, tradeId: string): Trade | undefined {
   return queryClient
     .getQueriesData<InfiniteData<Page<Trade>>>({ queryKey: getQueryKey(listTradesEndpoint) })

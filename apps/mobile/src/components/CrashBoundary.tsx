@@ -3,10 +3,11 @@ import { ServicesContext, type Services } from "../services/services";
 import { EmptyState } from "./EmptyState";
 import { ScrollScreen } from "./ScrollScreen";
 
-interface CrashBoundaryProps {
+export interface CrashBoundaryProps {
   /** Shown above the error, to offer a way back. */
   header?: ReactNode;
   children: ReactNode;
+  onRetry?(): void;
 }
 
 interface CrashBoundaryState {
@@ -26,6 +27,11 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
     (this.context as Services).crashReporter.reportError(error);
   }
 
+  retryRender(): void {
+    this.props.onRetry?.();
+    this.setState({ hasCrashed: false });
+  }
+
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
@@ -35,7 +41,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
           tone="danger"
           title="Something went wrong"
           text="Sorry about that. Your listings and trades are safe."
-          action={{ label: "Try again", onPress: () => this.setState({ hasCrashed: false }) }}
+          action={{ label: "Try again", onPress: () => this.retryRender() }}
         />
       </ScrollScreen>
     );

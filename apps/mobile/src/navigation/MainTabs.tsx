@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { CrashBoundary } from "../components/CrashBoundary";
-import { OverlayHost } from "../overlays/OverlayHost";
+import { useKeepActiveTradesCached } from "../api/trades";
 import { useInterruptedDraft } from "../screens/composer/drafts/useInterruptedDraft";
 import { DiscoverScreen } from "../screens/discover/DiscoverScreen";
 import { MatchesScreen } from "../screens/matches/MatchesScreen";
@@ -9,6 +8,7 @@ import { OwnProfileScreen } from "../screens/profile/OwnProfileScreen";
 import { TradesScreen } from "../screens/trades/TradesScreen";
 import { CapsuleTabBar } from "./CapsuleTabBar";
 import type { TabParamList } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { useNotifications } from "./useNotifications";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -17,20 +17,18 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function MainTabs(): ReactNode {
   useNotifications();
   useInterruptedDraft();
+  useKeepActiveTradesCached();
 
   return (
-    <>
-      <Tabs.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
-        tabBar={(props) => <CapsuleTabBar {...props} />}
-      >
-        <Tabs.Screen name="Discover" component={DiscoverScreen} />
-        <Tabs.Screen name="Matches" component={MatchesScreen} />
-        <Tabs.Screen name="Trades" component={TradesScreen} />
-        <Tabs.Screen name="Profile" component={OwnProfileScreen} />
-      </Tabs.Navigator>
-      <OverlayHost />
-    </>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      tabBar={(props) => <CapsuleTabBar {...props} />}
+    >
+      <Tabs.Screen name="Discover" component={DiscoverScreen} />
+      <Tabs.Screen name="Matches" component={MatchesScreen} />
+      <Tabs.Screen name="Trades" component={TradesScreen} />
+      <Tabs.Screen name="Profile" component={OwnProfileScreen} />
+    </Tabs.Navigator>
   );
 }

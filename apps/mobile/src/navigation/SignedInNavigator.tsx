@@ -2,6 +2,7 @@ import { isProfileComplete, type User } from "@overfence/contract";
 import type { ReactNode } from "react";
 import { CurrentUserContext, useCurrentUserQuery } from "../api/accounts";
 import { useRealtimeConnection } from "../api/useRealtimeConnection";
+import { OverlayHost } from "../overlays/OverlayHost";
 import { AccountLoadingScreen } from "../screens/accountStatus/AccountLoadingScreen";
 import { SuspendedScreen } from "../screens/accountStatus/SuspendedScreen";
 import { CreateListingScreen } from "../screens/composer/CreateListingScreen";
@@ -72,6 +73,8 @@ export function SignedInNavigator({ session }: { session: Session }): ReactNode 
   return (
     <CurrentUserContext value={user}>
       <StackNavigator>{renderScreens(user)}</StackNavigator>
+      {/* Outside the stack: iOS presents no Modal from a screen that another one covers. */}
+      {user.status === "active" && isProfileComplete(user) && <OverlayHost />}
     </CurrentUserContext>
   );
 }

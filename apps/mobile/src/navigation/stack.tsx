@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { CrashBoundary } from "../components/CrashBoundary";
 import { StackHeader } from "../components/ScreenHeader";
 import type { StackParamList } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 
 export const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -12,9 +12,9 @@ export function StackNavigator({ children }: { children: ReactNode }): ReactNode
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={(screen) => (
-        <CrashBoundary header={screen.navigation.canGoBack() && <StackHeader title="Overfence" />}>
+        <ScreenBoundary header={screen.navigation.canGoBack() && <StackHeader title="Overfence" />}>
           {screen.children}
-        </CrashBoundary>
+        </ScreenBoundary>
       )}
     >
       {children}
