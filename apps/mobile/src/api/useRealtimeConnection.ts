@@ -17,7 +17,7 @@ import { markOutboxFailed, outboxAtom } from "../state/chat";
 import { isOfflineAtom, openConnectionAtom } from "../state/connection";
 import { subscribeToAppState } from "../state/useIsAppActive";
 import { applyServerEvent } from "./applyServerEvent";
-import { getQueryKey, invalidateEndpoints } from "./queryHooks";
+import { getQueryKey, invalidateEndpoints, restartQueries } from "./queryHooks";
 
 /** Socket events keep these current, so a gap in the connection outdates them. */
 const LIVE_ENDPOINTS = [
@@ -39,11 +39,14 @@ export function useRealtimeConnection(token: string | null): void {
 
   useEffect(() => {
     if (!token) return;
+    let wasOffline = false;
     const connection = realtime.connect(token, {
       onEvent: (event) => applyServerEvent(queryClient, store, event),
       onOpen() {
         store.set(openConnectionAtom, connection);
-        invalidateEndpoints(queryClient, LIVE_ENDPOINTS);
+        if (wasOffline || store.get(isOfflineAtom)) restartQueries(queryClient);
+        else invalidateEndpoints(queryClient, LIVE_ENDPOINTS);
+        wasOffline = false;
       },
       onClose() {
         store.set(openConnectionAtom, null);
@@ -56,6 +59,13 @@ export function useRealtimeConnection(token: string | null): void {
       },
     });
 
+    // Only a reconnection refetches, so the socket's backoff paces the recovery and nothing polls.
+    function reconnectIfOffline(): void {
+      if (!store.get(isOfflineAtom)) return;
+      wasOffline = true;
+      connection.resetConnection();
+    }
+
     const unsubscribeFunctions = [
       subscribeToAppState((isActive) => {
         if (isActive) connection.ensureConnected();
@@ -64,14 +74,9 @@ export function useRealtimeConnection(token: string | null): void {
         if (isConnected) connection.ensureConnected();
         else store.set(isOfflineAtom, true);
       }),
-      store.sub(isOfflineAtom, () => {
-        if (store.get(isOfflineAtom)) connection.resetConnection();
-        else void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-      }),
-      // Each reconnection refetches, so the socket's backoff paces the recovery and nothing polls.
+      store.sub(isOfflineAtom, reconnectIfOffline),
       queryClient.getQueryCache().subscribe((event) => {
-        const hasQueryFailed = event.type === "updated" && event.action.type === "error";
-        if (hasQueryFailed && store.get(isOfflineAtom)) connection.resetConnection();
+        if (event.type === "updated" && event.action.type === "error") reconnectIfOffline();
       }),
     ];
     return () => {

@@ -6,11 +6,11 @@ import {
   type UserNotification,
 } from "@overfence/contract";
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useEffect, useRef } from "react";
 import { useApiClient } from "../api/apiClient";
-import { useApiQuery } from "../api/queryHooks";
+import { getQueryKey } from "../api/queryHooks";
 import { useServices } from "../services/services";
 import { visibleThreadIdAtom } from "../state/chat";
 import type { StackNavigation } from "./routes";
@@ -58,23 +58,26 @@ export function useNotifications(): void {
       await sendRequest(markNotificationDeliveredEndpoint, { params: { id: notification.id } });
     },
   });
-  // Delivery waits for the answer to the permission prompt.
-  const notifications = useApiQuery(
-    listNotificationsEndpoint,
-    {},
-    { enabled: isSuccess || isError },
-  ).data?.items;
+  useQuery({
+    queryKey: getQueryKey(listNotificationsEndpoint),
+    // Delivery waits for the answer to the permission prompt.
+    enabled: isSuccess || isError,
+    notifyOnChangeProps: [],
+    // An effect would not run in the background: a query's render waits for a timer, and Android
+    // pauses timers there.
+    async queryFn() {
+      const { items } = await sendRequest(listNotificationsEndpoint);
+      for (const notification of items) {
+        if (!handledIds.current.has(notification.id)) deliverNotification(notification);
+        handledIds.current.add(notification.id);
+      }
+      return items;
+    },
+  });
 
   useEffect(() => registerDevice(), [registerDevice]);
   useEffect(
     () => push.onReceive((target) => openNotificationTarget(navigation, target)),
     [push, navigation],
   );
-  useEffect(() => {
-    for (const notification of notifications ?? []) {
-      if (handledIds.current.has(notification.id)) continue;
-      handledIds.current.add(notification.id);
-      deliverNotification(notification);
-    }
-  }, [notifications, deliverNotification]);
 }
