@@ -1,12 +1,5 @@
-import {
-  discoverListingsEndpoint,
-  listSavesEndpoint,
-  saveListingEndpoint,
-  unsaveListingEndpoint,
-  type ListingCard,
-  type Page,
-} from "@overfence/contract";
-import { useQueryClient, type InfiniteData, type QueryClient } from "@tanstack/react-query";
+import { saveListingEndpoint, unsaveListingEndpoint, type ListingCard } from "@overfence/contract";
+import { notifyManager, useQueryClient } from "@tanstack/react-query";
 import { atom, useAtomValue, useStore } from "jotai";
 import { useMemo } from "react";
 import { showErrorToast } from "../components/toast";
@@ -14,28 +7,11 @@ import { isSavesPromptOpenAtom, newMatchAtom } from "../state/overlays";
 import { saveOverridesAtom, type SaveOverride } from "../state/saveOverrides";
 import { useCurrentUser } from "./accounts";
 import { useApiClient } from "./apiClient";
-import { getQueryKey } from "./queryHooks";
+import { cacheSavedState, waitForListingFetches } from "./savedStateCache";
 
 interface SaveToggle {
   isSaved: boolean;
   toggleSave(): void;
-}
-
-/** Updates Discover without a refetch, so that its offline copy has the right hearts. */
-function cacheSavedState(queryClient: QueryClient, listingId: string, saved: boolean): void {
-  const updatePage = (page: Page<ListingCard>): Page<ListingCard> => ({
-    ...page,
-    items: page.items.map((card) => (card.id === listingId ? { ...card, saved } : card)),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<ListingCard>>>(
-    { queryKey: getQueryKey(discoverListingsEndpoint) },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-  // The open Saved screen is not refetched: its row stays, so that a mistaken tap can be undone.
-  void queryClient.invalidateQueries({
-    queryKey: getQueryKey(listSavesEndpoint),
-    refetchType: "none",
-  });
 }
 
 export function useSaveToggle({ id: listingId, saved: serverSaved }: ListingCard): SaveToggle {
@@ -53,6 +29,21 @@ export function useSaveToggle({ id: listingId, saved: serverSaved }: ListingCard
     store.set(saveOverridesAtom, (overrides) => ({ ...overrides, [listingId]: override }));
   }
 
+  /** Moves the outcome into the cache, so that later responses decide the heart again. */
+  async function settleOverride(saved: boolean): Promise<void> {
+    const settledOverride = { saved, isSyncing: false };
+    const isLatest = (): boolean => store.get(saveOverridesAtom)[listingId] === settledOverride;
+    setOverride(settledOverride);
+    // A response that is in flight may predate the tap.
+    await waitForListingFetches(queryClient);
+    if (isLatest()) cacheSavedState(queryClient, listingId, saved);
+    // Queued behind the cache's own notifications, so that no render shows the previous value.
+    notifyManager.schedule(() => {
+      if (isLatest())
+        store.set(saveOverridesAtom, ({ [listingId]: _settled, ...others }) => others);
+    });
+  }
+
   /** Sends one request at a time until the server agrees with the latest tap. Rolls back on failure. */
   async function syncSavedState(initiallySaved: boolean): Promise<void> {
     let confirmedSaved = initiallySaved;
@@ -63,14 +54,13 @@ export function useSaveToggle({ id: listingId, saved: serverSaved }: ListingCard
           { params: { listingId } },
         );
         confirmedSaved = result.saved;
-        cacheSavedState(queryClient, listingId, result.saved);
         if (result.newMatch) store.set(newMatchAtom, result.newMatch);
       }
       if (confirmedSaved && !showSavesAnswered) store.set(isSavesPromptOpenAtom, true);
     } catch (error) {
       showErrorToast(error);
     }
-    setOverride({ saved: confirmedSaved, isSyncing: false });
+    await settleOverride(confirmedSaved);
   }
 
   function toggleSave(): void {

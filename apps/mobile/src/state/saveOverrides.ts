@@ -5,5 +5,5 @@ export interface SaveOverride {
   isSyncing: boolean;
 }
 
-/** The user's latest choice by listing id. It outranks responses, which may predate the tap. */
+/** The user's latest choice by listing id. It outranks the cache until the cache has it too. */
 export const saveOverridesAtom = atomWithReset<Record<string, SaveOverride>>({});
