@@ -33,15 +33,19 @@ function DraftComposer({ draft }: { draft: ListingDraft }): ReactNode {
     return draftStore.getPhotoUri(draftKey, fileName);
   }
 
+  async function createListing(input: ListingInput, clientId: string): Promise<Listing> {
+    const listing = await sendRequest(publishListingEndpoint, { body: { ...input, clientId } });
+    // An earlier attempt's listing was deleted since. Its id is a new key that is stable across retries.
+    return listing.status === "deleted" ? createListing(input, listing.id) : listing;
+  }
+
   async function publishDraft(input: ListingInput): Promise<Listing> {
     const isRetry = form.getValues("publishAttempted");
     form.setValue("publishAttempted", true);
     await saveNow();
-    let listing = await sendRequest(publishListingEndpoint, {
-      body: { ...input, clientId: draft.id },
-    });
+    let listing = await createListing(input, draft.id);
     // An earlier attempt may have created the listing, without the changes made since then.
-    if (isRetry && listing.status === "active") {
+    if (isRetry && (listing.status === "active" || listing.status === "paused")) {
       listing = await sendRequest(editListingEndpoint, { params: { id: listing.id }, body: input });
     }
     await deleteDraft();

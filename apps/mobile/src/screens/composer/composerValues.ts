@@ -33,7 +33,7 @@ export interface ComposerValues extends DraftableFields {
   draftedFields: Partial<DraftableFields> | null;
   /** True once a publish request was sent, because its response may have been lost. */
   publishAttempted: boolean;
-  /** True while the picker is open, which identifies the draft after the system kills the app. */
+  /** True from opening the picker until its photos are imported. Marks the draft to reopen after a kill. */
   awaitingPicker: boolean;
 }
 

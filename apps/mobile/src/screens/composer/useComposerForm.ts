@@ -24,3 +24,15 @@ export function setFormValues(form: ComposerForm, changes: Partial<ComposerValue
     });
   }
 }
+
+export function waitForFormChange(form: ComposerForm): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback() {
+        unsubscribe();
+        resolve();
+      },
+    });
+  });
+}

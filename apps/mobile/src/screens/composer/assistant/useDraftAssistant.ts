@@ -22,18 +22,18 @@ interface DraftAssistant {
 export function useDraftAssistant(form: ComposerForm): DraftAssistant {
   const { sendRequest } = useApiClient();
   const services = useServices();
-  const [cover] = useWatch({ control: form.control, name: "photos" });
+  const [[cover], type] = useWatch({ control: form.control, name: ["photos", "type"] });
   const [state, setState] = useState<AssistantState>({ status: "idle" });
   const activeRequest = useRef<AbortController | null>(null);
 
-  // A new cover photo, or leaving the screen, makes a pending response and the alternatives obsolete.
+  // A new cover or type, or leaving the screen, makes a pending response and the alternatives obsolete.
   useEffect(
     () => () => {
       activeRequest.current?.abort();
       activeRequest.current = null;
       setState({ status: "idle" });
     },
-    [cover?.fileName],
+    [cover?.fileName, type],
   );
 
   async function fetchDraft(photo: ComposerPhoto, signal: AbortSignal): Promise<GeneratedDraft> {

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { getErrorMessage } from "../../../api/apiRequestError";
 import { useUploadPhoto } from "../../../api/media";
 import { hasLocalFile, type ComposerPhoto } from "../composerValues";
-import { setFormValues, type ComposerForm } from "../useComposerForm";
+import { setFormValues, waitForFormChange, type ComposerForm } from "../useComposerForm";
 
 export interface UploadState {
   /** From 0 to 1. */
@@ -14,7 +14,7 @@ export interface PhotoUploads {
   statesByFileName: Record<string, UploadState>;
   /** Starts or retries one upload. A failure is reported through its state. */
   startUpload(photo: ComposerPhoto): void;
-  /** Resolves when every photo in the form has a URL. Retries the uploads that failed earlier. */
+  /** Resolves when every picked photo has a URL. Retries the uploads that failed earlier. */
   finishUploads(): Promise<void>;
   /** Marks every local photo as not uploaded. */
   resetUploads(): void;
@@ -50,10 +50,11 @@ export function usePhotoUploads(form: ComposerForm): PhotoUploads {
   }
 
   async function finishUploads(): Promise<void> {
-    const pendingPhotos = form.getValues("photos").filter(({ url }) => url === null);
-    if (pendingPhotos.length === 0) return;
-    await Promise.all(pendingPhotos.map(ensureUploading));
-    // The user may have added photos meanwhile.
+    const { photos, awaitingPicker } = form.getValues();
+    const pendingPhotos = photos.filter(({ url }) => url === null);
+    if (pendingPhotos.length === 0 && !awaitingPicker) return;
+    // Photos may be added or removed meanwhile.
+    await Promise.race([waitForFormChange(form), ...pendingPhotos.map(ensureUploading)]);
     await finishUploads();
   }
 
