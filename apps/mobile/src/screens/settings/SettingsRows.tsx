@@ -77,7 +77,8 @@ export function ToggleRow({ setting, ...rowProps }: ToggleRowProps): ReactNode {
   return (
     <SettingsRow {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        // Unlike View, Switch does not translate aria-label for the native control.
+        accessibilityLabel={rowProps.label}
         value={value}
         onValueChange={(newValue) => profileUpdate.mutate({ [setting]: newValue })}
         trackColor={{ true: colors.primary, false: colors.outline }}
