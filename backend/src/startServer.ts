@@ -25,8 +25,8 @@ async function closeServer(app: FastifyInstance): Promise<void> {
 }
 
 function registerShutdownHandlers(app: FastifyInstance): void {
-  // close-with-grace aborts at a second signal, and Ctrl-C under `npm start` delivers two: one from
-  // the terminal and one from npm. So these signals have listeners of their own.
+  // close-with-grace aborts at a second signal, and Ctrl-C under `npm start` can deliver two: one
+  // from the terminal and one from npm. So these signals have listeners of their own.
   const options = { delay: SHUTDOWN_TIMEOUT_MS, skip: [...STOP_SIGNALS] };
   let isClosing = false;
   const { close } = closeWithGrace(options, async ({ err }) => {

@@ -49,7 +49,7 @@ test("shutdown finishes an in-flight request", async () => {
   expect(await exitCode).toBe(0);
 });
 
-// Ctrl-C under `npm start` delivers SIGINT twice: from the terminal and from npm.
+// Ctrl-C under `npm start` can deliver SIGINT twice: from the terminal and from npm.
 test("a repeated signal does not abort the shutdown", async () => {
   const deployment = await deployServer();
   const connection = await startRequest(deployment);
