@@ -9,10 +9,12 @@ import { systemClock } from "./platform/time";
 import { startServer } from "./startServer";
 
 process.umask(OWNER_ONLY_UMASK);
+// Drops a log line that cannot be written. pino's own destination hangs the server on a full disk.
+process.stdout.on("error", () => {});
 
 try {
   const config = loadConfig(process.env);
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, process.stdout);
   const app = await buildApp({
     config,
     logger,

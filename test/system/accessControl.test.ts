@@ -1,10 +1,11 @@
 import { afterAll, describe, expect, test } from "vitest";
 import { createUser, listItems, openSocket, readBody, startTestServer } from "../server";
+import { suspendUser } from "../server/userActions";
 import { ACCESS_RULES } from "./support/accessRules";
 import { createDataVersionReader } from "./support/databaseFile";
 import { ROUTE_NAMES, sendRouteRequest } from "./support/endpoints";
 import { createRouteInput, getAuthorizedUser } from "./support/routeInputs";
-import { createReport, createRouteScenario } from "./support/routeScenario";
+import { createRouteScenario } from "./support/routeScenario";
 
 // Each case has its own users, so the cases share one server.
 const server = await startTestServer();
@@ -19,11 +20,8 @@ const CALLER_FACTORIES = {
     await readBody(ada.put(`/blocks/${ben.id}`));
     return ben;
   },
-  async suspended({ cleo }, authorizedUser) {
-    const moderator = await createUser(server, { isModerator: true });
-    const target = { targetType: "user", targetId: authorizedUser.id };
-    const reportId = await createReport(cleo, moderator, target);
-    await readBody(moderator.post(`/moderation/reports/${reportId}/suspend`));
+  async suspended(_scenario, authorizedUser) {
+    await suspendUser(server, authorizedUser);
     return authorizedUser;
   },
 };

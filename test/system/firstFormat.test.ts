@@ -9,6 +9,7 @@ import {
   readBody,
   startTestServer,
 } from "../server";
+import { signInByEmail } from "../server/emailSignIn";
 import { accessDatabase } from "./support/databaseFile";
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, "../fixtures/firstFormat");
@@ -23,16 +24,9 @@ function restoreFixture() {
   return dataDirectory;
 }
 
-async function signIn(server, email) {
-  const visitor = createClient(server);
-  await readBody(visitor.post("/auth/email-code", { email }));
-  const [code] = server.mailbox.mails.at(-1).text.match(/\d{6}/);
-  return createClient(server, await readBody(visitor.post("/auth/verify", { email, code })));
-}
-
 const server = await startTestServer({ environment: { DATA_DIR: restoreFixture() } });
 afterAll(() => server.dispose());
-const ada = await signIn(server, "ada@example.com");
+const ada = createClient(server, await readBody(signInByEmail(server, "ada@example.com")));
 
 test("the account keeps its profile", async () => {
   expect(await readBody(ada.get("/me"))).toMatchObject({

@@ -1,4 +1,4 @@
-import { renameSync } from "node:fs";
+import { existsSync, renameSync } from "node:fs";
 import { expect } from "vitest";
 import { convertToHttpError } from "../../backend/src/platform/errorHandler";
 import { listInvariantViolations } from "../../bench/durability/invariants";
@@ -11,6 +11,8 @@ import {
   openSocket,
   test,
 } from "../server";
+import { startServerProcess } from "../server/serverProcess";
+import { createTestDirectory } from "./support/fixtures";
 
 /** SQLite raises a limit below the current size to that size, so 1 stops all growth. */
 function setMaxPageCount(server, pageCount) {
@@ -86,4 +88,12 @@ test.for(["ENOSPC", "EDQUOT"])("the file system's %s becomes a 507", (code, { se
   const error = Object.assign(new Error("write failed"), { code });
 
   expect(convertToHttpError(error, server.app.log)).toMatchObject({ statusCode: 507 });
+});
+
+// Each write to Linux's /dev/full fails with ENOSPC.
+test.runIf(existsSync("/dev/full"))("a log on a full disk does not stop the server", async () => {
+  const redirectPrefix = ["sh", "-c", 'exec "$@" > /dev/full', "sh"];
+  const { stop } = await startServerProcess({ DATA_DIR: createTestDirectory() }, redirectPrefix);
+
+  expect(await stop()).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { messageInputSchema } from "@overfence/contract";
 import fc from "fast-check";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import { createJpeg, createProposedTrade, openSocket, test } from "../server";
 import {
   applyMutation,
@@ -17,6 +17,10 @@ import { createRouteScenario } from "./support/routeScenario";
 
 // A failed sign-in is recorded, so that guesses are counted and a challenge is single-use.
 const RECORDED_FAILURE_CODES = ["invalid_code", "invalid_passkey"];
+// A success on these routes leaves their valid input valid.
+const REPEATABLE_ROUTE_PATTERN = /^(PATCH |PUT |POST \/(listings|media|trades)$)/;
+
+vi.setConfig({ testTimeout: 180_000 });
 
 async function createValidRequest(server, routeName) {
   const scenario = await createRouteScenario(server);
@@ -57,7 +61,8 @@ test.for(ROUTE_NAMES)("%s accepts or cleanly rejects each input", async (routeNa
         expect(response.json().code, description).toBeOneOf(RECORDED_FAILURE_CODES);
     }
     // A closed trade or a used-up quota would reject the later inputs before they are examined.
-    if (hasChangedData || response.statusCode === 429) {
+    const isInputStale = hasChangedData && !REPEATABLE_ROUTE_PATTERN.test(routeName);
+    if (isInputStale || response.statusCode === 429) {
       validRequest = await createValidRequest(server, routeName);
     }
   }

@@ -10,6 +10,7 @@ import {
   readBody,
   test,
 } from "../server";
+import { requestCode } from "../server/emailSignIn";
 import { startConfiguredServer } from "./support/fixtures";
 import { startSmtpServer, waitForClose } from "./support/network";
 
@@ -37,8 +38,7 @@ test("signing in logs no address, code or token", async () => {
   const server = await startLoggingServer();
   const visitor = createClient(server);
 
-  await readBody(visitor.post("/auth/email-code", { email: EMAIL }));
-  const [code] = server.mailbox.mails[0].text.match(/\d{6}/);
+  const code = await requestCode(server, visitor, EMAIL);
   const { token } = await readBody(visitor.post("/auth/verify", { email: EMAIL, code }));
 
   expectLogToOmit(server, [EMAIL, code, token]);

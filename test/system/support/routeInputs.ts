@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { acceptTrade, createPhotoForm, readBody } from "../../server";
+import { createEmailAddress, requestCode } from "../../server/emailSignIn";
 import { createPasskeyAssertion, createPasskeyRegistration, registerPasskey } from "./passkeys";
 
 const selectListing = ({ ada }) => ({ id: ada.listing.id });
@@ -13,11 +13,10 @@ const selectPhoto = ({ photoBytes }) => ({ body: createPhotoForm(photoBytes) });
 
 /** A route that is absent takes no input. */
 const INPUT_FACTORIES = {
-  "POST /auth/email-code": () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  "POST /auth/email-code": () => ({ body: { email: createEmailAddress() } }),
   "POST /auth/verify": async ({ server, visitor }) => {
-    const email = `${randomUUID()}@example.com`;
-    await readBody(visitor.post("/auth/email-code", { email }));
-    return { body: { email, code: server.mailbox.mails.at(-1).text.match(/\d{6}/)[0] } };
+    const email = createEmailAddress();
+    return { body: { email, code: await requestCode(server, visitor, email) } };
   },
   "POST /auth/passkeys": async ({ ada }) => ({ body: await createPasskeyRegistration(ada) }),
   "POST /auth/passkeys/sign-in": async ({ ada, visitor }) => ({
