@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from "vitest";
-import { createUser, listItems, openSocket, readBody, startTestServer } from "../server";
+import { listItems, openSocket, readBody, startTestServer } from "../server";
 import { suspendUser } from "../server/userActions";
 import { ACCESS_RULES } from "./support/accessRules";
 import { createDataVersionReader } from "./support/databaseFile";
