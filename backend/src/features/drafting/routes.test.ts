@@ -16,7 +16,8 @@ import {
 import { getPhotoDirectory, getWordListPath } from "../../paths";
 import { createBuiltInGenerator } from "./builtInGenerator";
 
-const DOG_SCORES = { labeler: {}, imagenet: { dog: 0.95 } };
+// The labeler has no dog label, and answers with the nearest animals.
+const DOG_SCORES = { labeler: { Goat: 0.05 }, imagenet: { dog: 0.95 } };
 const HANDGUN_SCORES = { labeler: { Weapon: 0.8, Handgun: 0.4 }, imagenet: { revolver: 0.8 } };
 const STREET_SCORES = { labeler: { Building: 0.9, Bench: 0.2 }, imagenet: { church: 0.5 } };
 const WEAK_SCORES = { labeler: { Toy: 0.02 }, imagenet: { vase: 0.03 } };

@@ -6,7 +6,8 @@ import { assertContentAllowed } from "../contentFilter/contentFilter";
 import { decodePhoto } from "../media/decodePhoto";
 import { readPhotoForm } from "../media/readPhotoForm";
 
-const DRAFT_PHOTO_LONG_EDGE_PX = 768;
+// The classifier's smallest crop still fills its input, and a 1600 px JPEG decodes at half scale.
+const DRAFT_PHOTO_LONG_EDGE_PX = 512;
 
 export function registerDraftingRoutes(app: FastifyInstance): void {
   const { contentFilter, draftGenerator } = app.context;
