@@ -69,10 +69,14 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   useEffect(() => navigation.addListener("tabPress", () => void handleTabPress()), [navigation]);
   useScrollToTop(listRef);
 
-  const scrollToIndex = query.data?.findIndex(({ id }) => id === scrollToId) ?? -1;
+  // An effect event, so that items arriving later do not scroll the list back to this one.
+  const scrollToItem = useEffectEvent((itemId: string) => {
+    const index = query.data?.findIndex(({ id }) => id === itemId) ?? -1;
+    if (index >= 0) void listRef.current?.scrollToIndex({ index });
+  });
   useEffect(() => {
-    if (scrollToIndex >= 0) void listRef.current?.scrollToIndex({ index: scrollToIndex });
-  }, [scrollToId, scrollToIndex]);
+    if (scrollToId) scrollToItem(scrollToId);
+  }, [scrollToId]);
 
   return (
     <FlashList

@@ -1,4 +1,6 @@
+import { ScrollView } from "react-native";
 import {
+  advanceTime,
   createProposedTrade,
   createTraders,
   createUser,
@@ -85,6 +87,20 @@ test("a tap opens the match from a cold start", async () => {
   await killApp();
   await launchAppFromNotification();
   expect(queryButton("Propose to Ben")).toBeOnTheScreen();
+});
+
+test("a newer match does not scroll the list back to the tapped one", async () => {
+  const { ada, ben, bike } = await launchAsAda(createSavedGuitar);
+  await completeMatchRemotely({ ben, bike });
+  await pressNotification();
+  await advanceTime(1000);
+  ScrollView.prototype.scrollTo.mockClear();
+  const cleo = await createUser(server, { displayName: "Cleo" });
+  const kettle = await publishTestListing(cleo, { title: "Kettle" });
+  await runRemotely(ada.put(`/saves/${kettle.id}`));
+  await runRemotely(cleo.put(`/saves/${bike.id}`));
+  expect(queryButton("Propose to Cleo")).toBeOnTheScreen();
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });
 
 test("a tap on an offer opens its thread", async () => {
