@@ -28,4 +28,5 @@ export default {
   // With an empty transform cache, a file's first test compiles React Native's lazy modules.
   testTimeout: 300_000,
   maxWorkers: 2,
+  workerIdleMemoryLimit: "1GB",
 };
