@@ -1,6 +1,6 @@
 import * as contract from "@overfence/contract";
 import { expect, test } from "vitest";
-import { callEndpoint, sendChatMessage, signInByEmail } from "../../bench/durability/httpClient";
+import { callEndpoint, sendSocketMessage, signInByEmail } from "../../bench/durability/httpClient";
 import { createJpeg, createPhotoForm, HOME_AREA } from "../server";
 import { deployServer } from "./support/fixtures";
 
@@ -38,7 +38,7 @@ async function runTwoUserFlow(deployment) {
     },
   });
   await ben.callApi(contract.acceptOfferEndpoint, { id, body: { offerId: currentOfferId } });
-  await sendChatMessage(deployment, ben, { threadId, text: "See you on Saturday" });
+  await sendSocketMessage(deployment, ben, { threadId, text: "See you on Saturday" });
   await ada.callApi(contract.completeTradeEndpoint, { id });
   await ben.callApi(contract.completeTradeEndpoint, { id });
   return ada;
