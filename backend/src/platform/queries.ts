@@ -19,15 +19,14 @@ export interface Queries {
 }
 
 interface PreparedQuery {
-  /** Returns each row as an array of values. */
-  statement: Statement<[object], unknown[]>;
+  statement: Statement<[object]>;
   columnNames: string[];
 }
 
 function prepareQuery(connection: SqliteConnection, sql: string): PreparedQuery {
-  const statement = connection.prepare<[object], unknown[]>(sql);
-  if (!statement.reader) return { statement, columnNames: [] };
-  return { statement: statement.raw(), columnNames: statement.columns().map(({ name }) => name) };
+  const statement = connection.prepare<[object]>(sql);
+  const columns = statement.reader ? statement.columns() : [];
+  return { statement, columnNames: columns.map(({ name }) => name) };
 }
 
 // Building the object here takes less than half the time that better-sqlite3 needs for it.
@@ -54,19 +53,19 @@ export function createQueries(connection: SqliteConnection): Queries {
   return {
     getRow<Row>(sql: string, parameters = {}) {
       const { statement, columnNames } = getQuery(sql);
-      const values = statement.get(parameters);
+      const values = statement.raw().get(parameters) as unknown[] | undefined;
       return values && createRow<Row>(columnNames, values);
     },
     getRows<Row>(sql: string, parameters = {}) {
       const { statement, columnNames } = getQuery(sql);
-      return statement.all(parameters).map((values) => createRow<Row>(columnNames, values));
+      const rows = statement.raw().all(parameters) as unknown[][];
+      return rows.map((values) => createRow<Row>(columnNames, values));
     },
     getValue<Value>(sql: string, parameters = {}) {
-      return getQuery(sql).statement.get(parameters)?.[0] as Value | undefined;
+      return getQuery(sql).statement.pluck().get(parameters) as Value | undefined;
     },
     getValues<Value>(sql: string, parameters = {}) {
-      const rows = getQuery(sql).statement.all(parameters);
-      return rows.map((values) => values[0] as Value);
+      return getQuery(sql).statement.pluck().all(parameters) as Value[];
     },
     execute: (sql, parameters = {}) => getQuery(sql).statement.run(parameters).changes,
   };

@@ -26,10 +26,11 @@ interface Ring {
 }
 
 const MM_PER_KM = 1_000_000;
-// Reaches the adjacent cells, which lie up to 1.11 km away.
-const FIRST_RING_WIDTH_MM = 1_200_000;
-const RING_GROWTH_FACTOR = 3;
-const SPARSE_RING_MATCH_COUNT = 8;
+const FIRST_RING_WIDTH_MM = MM_PER_KM;
+const RING_GROWTH_FACTOR = 2;
+// Beyond this, reading the matches of a ring takes longer than trying its nearest cells one by one.
+const MATCH_LIMIT_PER_RADIUS_KM = 300;
+const SPARSE_RING_MATCH_COUNT = 3;
 
 /** Rounds, so that floating-point error does not decide the order of equidistant points. */
 export function calculateDistanceMm(center: Coordinates, point: Coordinates): number {
@@ -55,6 +56,13 @@ function* iterateRings({ center, radiusKm, start }: Search): Generator<Ring> {
 
 function isInRing({ minDistanceMm, maxDistanceMm }: Ring, distanceMm: number): boolean {
   return distanceMm >= minDistanceMm && distanceMm <= maxDistanceMm;
+}
+
+/** Returns undefined when the search has no keyword, or too many matches to sort. */
+function listRingMatches(queries: Queries, search: Search, ring: Ring): ListingKey[] | undefined {
+  if (!search.matchExpression) return undefined;
+  const matchLimit = (ring.maxDistanceMm / MM_PER_KM) * MATCH_LIMIT_PER_RADIUS_KM;
+  return listKeywordMatches(queries, search.matchExpression, ring.ranges, matchLimit);
 }
 
 /** Returns those of `keys` that lie in `ring`, in result order. */
@@ -91,19 +99,16 @@ function* iterateByCell(queries: Queries, search: Search, ring: Ring): Generator
 
 /** Yields the listings that pass the search's filters, in result order, whoever may see them. */
 export function* iterateCandidates(queries: Queries, search: Search): Generator<ListingKey> {
-  const { center, radiusKm, matchExpression } = search;
-  const listMatches = ({ ranges }: Ring): ListingKey[] | undefined =>
-    matchExpression ? listKeywordMatches(queries, matchExpression, ranges) : undefined;
-
+  const { center, radiusKm } = search;
   for (const ring of iterateRings(search)) {
     // Most cells lack an uncommon keyword, so sorting its matches is faster than trying each cell.
-    const matches = listMatches(ring);
+    const matches = listRingMatches(queries, search, ring);
     yield* matches ? sortListings(search, ring, matches) : iterateByCell(queries, search, ring);
     if (!matches || matches.length > SPARSE_RING_MATCH_COUNT) continue;
 
     // A keyword this rare probably needs every further ring, so try them all at once.
     const remainder = createRing(center, ring.maxDistanceMm + 1, radiusKm * MM_PER_KM);
-    const remainingMatches = listMatches(remainder);
+    const remainingMatches = listRingMatches(queries, search, remainder);
     if (remainingMatches) return yield* sortListings(search, remainder, remainingMatches);
   }
 }

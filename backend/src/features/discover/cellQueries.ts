@@ -1,22 +1,20 @@
 import type { Queries } from "../../platform/queries";
-import { LISTING_ID_BIT_COUNT, type ListingKey } from "../listings/searchIndex";
+import { LISTING_ID_BIT_COUNT, MAX_LISTING_ID, type ListingKey } from "../listings/searchIndex";
 import type { ListingFilter } from "../listings/searchTokens";
 import type { CellRange } from "../places/geohash";
-import { MATCH_COLUMNS } from "./keywordMatches";
 
 export interface SearchFilter extends ListingFilter {
   /** An FTS5 expression, which includes `category` and `type`. */
   matchExpression?: string;
 }
 
-const CELL_BATCH_SIZE = 32;
+const CELL_BATCH_SIZE = 36;
 
-const SELECT_CELL_MATCHES = `SELECT ${MATCH_COLUMNS}
-  FROM json_each(@cells) AS cells CROSS JOIN listing_search
+const SELECT_MATCHING_IDS = `SELECT rowid & ${MAX_LISTING_ID} FROM listing_search
   WHERE listing_search MATCH @matchExpression
-    AND listing_search.rowid >= cells.value << ${LISTING_ID_BIT_COUNT}
-    AND listing_search.rowid < (cells.value << ${LISTING_ID_BIT_COUNT}) | @beforeId
-  ORDER BY id DESC LIMIT ${CELL_BATCH_SIZE}`;
+    AND rowid >= @cell << ${LISTING_ID_BIT_COUNT}
+    AND rowid < (@cell << ${LISTING_ID_BIT_COUNT}) | @beforeId
+  ORDER BY rowid DESC LIMIT ${CELL_BATCH_SIZE}`;
 
 /** Names only the filters in use, so that SQLite picks the index that starts with one of them. */
 function createFilterCondition({ category, type }: ListingFilter): string {
@@ -35,7 +33,7 @@ export function listOccupiedCells(
 ): number[] {
   // A skip-scan: each step seeks the next occupied cell instead of reading every listing.
   const sql = `WITH RECURSIVE occupied (cell) AS (
-      SELECT @firstCell - 1
+      SELECT CAST(@firstCell AS INTEGER) - 1
       UNION ALL
       SELECT (
         SELECT min(cell) FROM listings
@@ -47,25 +45,29 @@ export function listOccupiedCells(
   return ranges.flatMap((range) => queries.getValues<number>(sql, { category, type, ...range }));
 }
 
-/** Yields the listings in `cells` that pass `filter` and are older than `beforeId`, newest first. */
+/** Yields the listings in `cells` that pass `filter` and are older than `startId`, newest first. */
 export function* iterateCellListings(
   queries: Queries,
   { category, type, matchExpression }: SearchFilter,
   cells: number[],
-  beforeId: number,
+  startId: number,
 ): Generator<ListingKey> {
   const sql = matchExpression
-    ? SELECT_CELL_MATCHES
-    : `SELECT cell, id FROM listings
-       WHERE cell IN (SELECT value FROM json_each(@cells)) AND id < @beforeId
-         AND ${createFilterCondition({ category, type })}
+    ? SELECT_MATCHING_IDS
+    : `SELECT id FROM listings
+       WHERE cell = @cell AND id < @beforeId AND ${createFilterCondition({ category, type })}
        ORDER BY id DESC LIMIT ${CELL_BATCH_SIZE}`;
-  const parameters = { category, type, matchExpression, beforeId, cells: JSON.stringify(cells) };
-  for (;;) {
-    const batch = queries.getRows<ListingKey>(sql, parameters);
-    yield* batch;
-    const lastKey = batch[CELL_BATCH_SIZE - 1];
-    if (!lastKey) return;
-    parameters.beforeId = lastKey.id;
+  let beforeId: number | undefined = startId;
+
+  function listNextKeys(cell: number): ListingKey[] {
+    const ids = queries.getValues<number>(sql, { category, type, matchExpression, cell, beforeId });
+    return ids.map((id) => ({ cell, id }));
+  }
+
+  while (beforeId !== undefined) {
+    const keys = cells.flatMap(listNextKeys).sort((first, second) => second.id - first.id);
+    // Past this length, a cell may hold newer listings that have not been read yet.
+    yield* keys.slice(0, CELL_BATCH_SIZE);
+    beforeId = keys[CELL_BATCH_SIZE - 1]?.id;
   }
 }

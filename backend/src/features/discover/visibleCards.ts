@@ -10,8 +10,9 @@ const SELECT_VISIBLE_CARDS = `SELECT ${CARD_COLUMNS} FROM json_each(@keys) AS ke
   WHERE status = 'active' AND owner_id <> @viewerId
     AND NOT EXISTS (
       SELECT 1 FROM users INDEXED BY suspended_users WHERE id = owner_id AND status = 'suspended')
-    AND owner_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId)
-    AND owner_id NOT IN (SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId)
+    AND owner_id NOT IN (
+      SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
+      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId)
   ORDER BY keys.rowid`;
 
 function listVisibleCards(queries: Queries, viewerId: string, keys: ListingKey[]): CardRow[] {

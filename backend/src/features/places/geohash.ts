@@ -1,4 +1,5 @@
 import {
+  CELLS_PER_DEGREE,
   convertToRadians,
   EARTH_RADIUS_KM,
   roundCoordinates,
@@ -24,6 +25,7 @@ const COLUMN_WIDTH_DEGREES = 360 / AXIS_LENGTH;
 const GEOHASH_LENGTH = 6;
 // Keeps a point that lies exactly on the circle inside the bounding box.
 const MARGIN_DEGREES = 1e-6;
+const MIN_TILE_SIZE = 8;
 // Near a pole, a circle's bounding box is many times wider than it is high.
 const MAX_TILES_PER_ROW = 16;
 
@@ -53,16 +55,19 @@ export function decodeCell(cell: number): Coordinates {
   return roundCoordinates(getGridPoint(row, column));
 }
 
-/** Returns half the height and half the width, in degrees, of the circle's bounding box. */
+/** Rounds down to a multiple of 0.01°, because no point lies between two multiples. */
+function convertToGridDegrees(radians: number): number {
+  const degrees = radians / convertToRadians(1) + MARGIN_DEGREES;
+  return Math.floor(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE + MARGIN_DEGREES;
+}
+
+/** Returns half the height and half the width of the box around the circle's rounded points. */
 function calculateExtent(center: Coordinates, radiusKm: number): Coordinates {
   const angularRadius = radiusKm / EARTH_RADIUS_KM;
   const longitudeSine = Math.sin(angularRadius) / Math.cos(convertToRadians(center.lat));
   const containsPole = longitudeSine >= 1;
   const angularWidth = containsPole ? Math.PI : Math.asin(longitudeSine);
-  return {
-    lat: angularRadius / convertToRadians(1) + MARGIN_DEGREES,
-    lng: angularWidth / convertToRadians(1) + MARGIN_DEGREES,
-  };
+  return { lat: convertToGridDegrees(angularRadius), lng: convertToGridDegrees(angularWidth) };
 }
 
 function getRowSpan(southLat: number, northLat: number): Span {
@@ -96,12 +101,17 @@ function splitSpan([first, last]: Span, tileSize: number): Span[] {
 /**
  * Covers the circle with a few disjoint, ascending ranges. Its bounding box is split along geohash
  * tiles, and each part becomes the range from its south-west corner to its north-east corner.
+ * `center` must be a rounded point.
  */
 export function coverCircle(center: Coordinates, radiusKm: number): CellRange[] {
   const extent = calculateExtent(center, radiusKm);
   const rows = getRowSpan(center.lat - extent.lat, center.lat + extent.lat);
   const columns = getColumnSpan(center.lng - extent.lng, center.lng + extent.lng);
-  const minTileSize = Math.max(getSpanLength(rows), getSpanLength(columns) / MAX_TILES_PER_ROW);
+  const minTileSize = Math.max(
+    MIN_TILE_SIZE,
+    getSpanLength(rows),
+    getSpanLength(columns) / MAX_TILES_PER_ROW,
+  );
   const tileSize = 2 ** Math.ceil(Math.log2(minTileSize));
 
   const ranges = splitSpan(rows, tileSize).flatMap(([southRow, northRow]) =>
