@@ -1,4 +1,5 @@
 import { describe, expect } from "vitest";
+import { createClient } from "../../../../test/server/clients";
 import {
   createEmailAddress,
   createVisitor,
@@ -54,6 +55,18 @@ describe("code requests", () => {
     const sendRequest = () => visitor.post("/auth/email-code", { email: createEmailAddress() });
 
     expect(await countStatusCodes(61, sendRequest)).toEqual({ 200: 60, 429: 1 });
+  });
+
+  test("counts the addresses of one IPv6 /64 network together", async ({ server }) => {
+    const email = createEmailAddress();
+    let hostNumber = 0;
+    const sendRequest = () =>
+      createClient(server, { ipAddress: `2001:db8:ffff::${++hostNumber}` }).post(
+        "/auth/email-code",
+        { email },
+      );
+
+    expect(await countStatusCodes(6, sendRequest)).toEqual({ 200: 5, 429: 1 });
   });
 
   test("the limit ends after an hour", async ({ server }) => {

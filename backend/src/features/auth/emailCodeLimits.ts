@@ -1,3 +1,4 @@
+import ipaddr from "ipaddr.js";
 import type { Transaction } from "../../platform/database";
 import { HttpError } from "../../platform/httpError";
 import { computeKeyedHash } from "../../platform/keyedHash";
@@ -46,6 +47,15 @@ export function hashEmail(queries: Queries, email: string): string {
   return computeKeyedHash(queries, "email", email);
 }
 
+/** An IPv6 subscriber controls a whole /64 network, so all its addresses count as one. */
+function getNetworkAddress(ipAddress: string): string {
+  if (!ipaddr.IPv6.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.IPv6.parse(ipAddress);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : address.parts.slice(0, 4).join(":");
+}
+
 export function identifyRequester(
   queries: Queries,
   email: string,
@@ -53,7 +63,7 @@ export function identifyRequester(
 ): CodeRequester {
   return {
     emailHash: hashEmail(queries, email),
-    ipHash: computeKeyedHash(queries, "ip", ipAddress),
+    ipHash: computeKeyedHash(queries, "ip", getNetworkAddress(ipAddress)),
   };
 }
 
