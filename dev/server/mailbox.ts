@@ -8,6 +8,8 @@ export interface Mailbox {
   smtpUrl: string;
   /** Oldest first. */
   mails: ReceivedMail[];
+  /** Returns the sign-in code in the latest mail to `email`. */
+  findLatestCode(email: string): string | undefined;
   close(): Promise<void>;
 }
 
@@ -30,12 +32,17 @@ export async function startMailbox(onMail?: (mail: ReceivedMail) => void): Promi
       }, callback);
     },
   });
+  // A sender that is killed in the middle of a mail resets its connection.
+  smtpServer.on("error", (error: NodeJS.ErrnoException) => {
+    if (error.code !== "ECONNRESET" && error.code !== "EPIPE") throw error;
+  });
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
   const { port } = listener.address() as AddressInfo;
   return {
     smtpUrl: `smtp://127.0.0.1:${port}`,
     mails,
+    findLatestCode: (email) => mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0],
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };
 }

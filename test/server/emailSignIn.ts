@@ -20,8 +20,7 @@ export function listMails(server, email) {
 /** Returns the code that arrives at `email`. */
 export async function requestCode(server, visitor, email) {
   await readBody(visitor.post("/auth/email-code", { email }));
-  const { text } = listMails(server, email).at(-1);
-  return text.match(/\b\d{6}\b/)[0];
+  return server.mailbox.findLatestCode(email);
 }
 
 /** Returns the response of `POST /auth/verify`. */

@@ -35,6 +35,7 @@ export async function startServerProcess(
   const env = {
     PATH: process.env.PATH,
     MODEL_DIR: process.env.MODEL_DIR,
+    MALLOC_ARENA_MAX: "2",
     PORT: port,
     HOST: "127.0.0.1",
     PUBLIC_URL: url,

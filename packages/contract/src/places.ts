@@ -53,7 +53,7 @@ export const searchPlacesEndpoint = defineEndpoint({
 export const listNearbyPlacesEndpoint = defineEndpoint({
   method: "GET",
   url: "/places/nearby",
-  summary: "List the places around a point, nearest first",
+  summary: "List the place that labels a point, then others around it, most populous first",
   access: "authenticated",
   querySchema: coordinatesSchema,
   responseSchema: createPageSchema(placeSchema),

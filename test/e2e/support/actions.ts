@@ -52,8 +52,7 @@ export async function signInWithCode(page, server, email) {
 
 export async function submitEmailCode(page, server, email) {
   await getField(page, "Code").waitFor();
-  const [code] = server.mailbox.mails.findLast(({ to }) => to === email).text.match(/\d{6}/);
-  await getField(page, "Code").fill(code);
+  await getField(page, "Code").fill(server.mailbox.findLatestCode(email));
   await pressButton(page, "Sign in");
 }
 
