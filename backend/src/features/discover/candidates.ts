@@ -28,8 +28,9 @@ interface Ring {
 const MM_PER_KM = 1_000_000;
 const FIRST_RING_WIDTH_MM = MM_PER_KM;
 const RING_GROWTH_FACTOR = 2;
-// Beyond this, reading the matches of a ring takes longer than trying its nearest cells one by one.
+// Beyond these, reading a ring's matches takes longer than trying its nearest cells one by one.
 const MATCH_LIMIT_PER_RADIUS_KM = 300;
+const MAX_MATCH_LIMIT = 3000;
 const SPARSE_RING_MATCH_COUNT = 3;
 
 /** Rounds, so that floating-point error does not decide the order of equidistant points. */
@@ -61,7 +62,8 @@ function isInRing({ minDistanceMm, maxDistanceMm }: Ring, distanceMm: number): b
 /** Returns undefined when the search has no keyword, or too many matches to sort. */
 function listRingMatches(queries: Queries, search: Search, ring: Ring): ListingKey[] | undefined {
   if (!search.matchExpression) return undefined;
-  const matchLimit = (ring.maxDistanceMm / MM_PER_KM) * MATCH_LIMIT_PER_RADIUS_KM;
+  const radiusKm = ring.maxDistanceMm / MM_PER_KM;
+  const matchLimit = Math.min(radiusKm * MATCH_LIMIT_PER_RADIUS_KM, MAX_MATCH_LIMIT);
   return listKeywordMatches(queries, search.matchExpression, ring.ranges, matchLimit);
 }
 

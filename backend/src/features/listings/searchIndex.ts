@@ -3,6 +3,11 @@ import type { Transaction } from "../../platform/database";
 import { getListingRecord, type ListingRecord } from "./repository";
 import { createFilterTokens, createIndexTokens } from "./searchTokens";
 
+type IndexedFields = Pick<
+  ListingRecord,
+  "id" | "cell" | "title" | "description" | "category" | "type"
+>;
+
 export interface SearchEntry {
   id: string;
   cell: number;
@@ -25,10 +30,15 @@ const ROWID_EXPRESSION = `(@cell << ${LISTING_ID_BIT_COUNT}) | @id`;
  * A listing has an entry for as long as it can become active again. Removing an entry rewrites a
  * page for each token, which would slow down pausing and accepting; searches check the status.
  */
-function createSearchEntry(listing: ListingRecord): SearchEntry | undefined {
-  const { id, cell, tradingStatus, title, description } = listing;
+function getIndexedFields(listing: ListingRecord): IndexedFields | undefined {
+  const { id, cell, title, description, category, type, tradingStatus } = listing;
   if (tradingStatus === "traded" || tradingStatus === "deleted") return undefined;
-  const tokens = [...createIndexTokens(`${title} ${description}`), ...createFilterTokens(listing)];
+  return { id, cell, title, description, category, type };
+}
+
+function createSearchEntry(fields: IndexedFields): SearchEntry {
+  const { id, cell, title, description } = fields;
+  const tokens = [...createIndexTokens(`${title} ${description}`), ...createFilterTokens(fields)];
   return { id, cell, tokens: tokens.join(" ") };
 }
 
@@ -45,15 +55,15 @@ export function updateSearchIndex(
   listingId: string,
   previous?: ListingRecord,
 ): void {
-  const previousEntry = previous && createSearchEntry(previous);
-  const entry = createSearchEntry(getListingRecord(transaction, listingId));
-  if (isDeepStrictEqual(entry, previousEntry)) return;
+  const previousFields = previous && getIndexedFields(previous);
+  const fields = getIndexedFields(getListingRecord(transaction, listingId));
+  if (isDeepStrictEqual(fields, previousFields)) return;
 
-  if (previousEntry) {
+  if (previousFields) {
     transaction.execute(
       `DELETE FROM listing_search WHERE rowid = ${ROWID_EXPRESSION}`,
-      previousEntry,
+      previousFields,
     );
   }
-  if (entry) insertSearchEntry(transaction, entry);
+  if (fields) insertSearchEntry(transaction, createSearchEntry(fields));
 }
