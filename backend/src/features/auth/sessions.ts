@@ -6,7 +6,7 @@ import { HttpError } from "../../platform/httpError";
 import { DAY_MS, HOUR_MS } from "../../platform/time";
 import { getProfile } from "../accounts/profile";
 
-export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 // Bounds how often a read request causes a write.
 const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
 const TOKEN_BYTE_COUNT = 32;

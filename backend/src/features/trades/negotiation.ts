@@ -12,6 +12,7 @@ import {
   areTermsEqual,
   assertOfferValid,
   createUnavailableListingError,
+  getOffer,
   insertOffer,
 } from "./offers";
 import { applyTradeUpdate, assertActionAllowed } from "./tradeUpdates";
@@ -22,6 +23,30 @@ function assertOfferCurrent(trade: Trade, offerId: string): void {
   }
 }
 
+/** Throws a 409 when `proposal.clientId` was used with other terms, which would otherwise be lost. */
+function findRepeatedTradeId(
+  transaction: Transaction,
+  proposerId: string,
+  proposal: TradeProposal,
+): string | undefined {
+  const firstOfferId = transaction.getValue<string>(
+    `SELECT offers.id FROM trades CROSS JOIN offers INDEXED BY offers_by_trade ON trade_id = trades.id
+     WHERE proposer_id = @proposerId AND client_id = @clientId AND previous_offer_id IS NULL`,
+    { proposerId, clientId: proposal.clientId ?? null },
+  );
+  if (!firstOfferId) return undefined;
+
+  const firstOffer = getOffer(transaction, firstOfferId);
+  if (!areTermsEqual(firstOffer, proposal)) {
+    throw new HttpError(
+      409,
+      "already_sent",
+      "This offer was already sent, without your latest changes. You'll find it in Trades.",
+    );
+  }
+  return firstOffer.tradeId;
+}
+
 /** Returns the id of the new trade, or of the one already proposed with `proposal.clientId`. */
 export function proposeTrade(
   transaction: Transaction,
@@ -29,10 +54,7 @@ export function proposeTrade(
   proposal: TradeProposal,
 ): string {
   const { responderId, clientId = null } = proposal;
-  const existingTradeId = transaction.getValue<string>(
-    "SELECT id FROM trades WHERE proposer_id = @proposerId AND client_id = @clientId",
-    { proposerId, clientId },
-  );
+  const existingTradeId = findRepeatedTradeId(transaction, proposerId, proposal);
   if (existingTradeId) return existingTradeId;
 
   assertProfileComplete(transaction, proposerId);

@@ -130,6 +130,15 @@ test("rejects a trade with oneself", async ({ server }) => {
   expect(response).toMatchObject(createErrorResponse(422, "invalid_offer"));
 });
 
+test("returns 409 when a repeated clientId has other terms", async ({ server }) => {
+  const traders = await createTraders(server);
+  await readBody(sendOffer(traders, { clientId: "offer-1" }));
+
+  const response = await sendOffer(traders, { clientId: "offer-1", note: "Saturday suits me" });
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: "already_sent" } });
+});
+
 test("concurrent requests with one clientId create one trade", async ({ server }) => {
   const traders = await createTraders(server);
   const sendRequest = () => readBody(sendOffer(traders, { clientId: "offer-1" }));
