@@ -96,7 +96,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListFooterComponent={
         <View style={styles.cell}>
           {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label="Loading more" color={colors.primary} />
+            <ActivityIndicator accessibilityLabel="Loading more" color={colors.primary} />
           )}
           {query.isFetchNextPageError && (
             <Button variant="plain" label="Load more" onPress={loadNextPage} />

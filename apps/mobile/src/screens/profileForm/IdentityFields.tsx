@@ -69,7 +69,7 @@ export function IdentityFields(): ReactNode {
             }}
           >
             {avatarChange.isPending ? (
-              <ActivityIndicator aria-label="Uploading" />
+              <ActivityIndicator accessibilityLabel="Uploading" />
             ) : (
               <IconTile name="camera" size={34} round />
             )}
