@@ -7,12 +7,11 @@ import { assertProfileComplete } from "../accounts/profile";
 import { createThread } from "../chat/threads";
 import { changeListingStatus } from "../listings/status";
 import { cancelTradesWithListing } from "./closeTrades";
-import { findCounterOfferId } from "./offerQueries";
+import { findCounterOfferId, getOffer } from "./offerQueries";
 import {
   areTermsEqual,
   assertOfferValid,
   createUnavailableListingError,
-  getOffer,
   insertOffer,
 } from "./offers";
 import { applyTradeUpdate, assertActionAllowed } from "./tradeUpdates";
@@ -36,7 +35,7 @@ function findRepeatedTradeId(
   );
   if (!firstOfferId) return undefined;
 
-  const firstOffer = getOffer(transaction, firstOfferId);
+  const firstOffer = getOffer(transaction, proposerId, firstOfferId);
   if (!areTermsEqual(firstOffer, proposal)) {
     throw new HttpError(
       409,
