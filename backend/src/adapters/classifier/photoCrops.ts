@@ -12,15 +12,15 @@ function getCentralRegion(photo: DecodedPhoto, width: number, height: number): R
   };
 }
 
-/** Returns RGB model inputs: the whole photo, its centre square, and its central 80% and 60%. */
+/** Returns RGB model inputs: the whole photo, its central 60%, centre square and central 80%. */
 export function createCrops(photo: DecodedPhoto): Promise<Uint8Array[]> {
   const { width, height } = photo;
   const shortEdge = Math.min(width, height);
   const regions = [
     getCentralRegion(photo, width, height),
+    getCentralRegion(photo, width * 0.6, height * 0.6),
     getCentralRegion(photo, shortEdge, shortEdge),
     getCentralRegion(photo, width * 0.8, height * 0.8),
-    getCentralRegion(photo, width * 0.6, height * 0.6),
   ];
   return Promise.all(
     regions.map((region) =>
