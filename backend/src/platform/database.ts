@@ -15,6 +15,8 @@ export interface Transaction extends Queries {
 export interface Database extends Queries {
   /** Runs the synchronous `operation` atomically. */
   runTransaction<Result>(operation: (transaction: Transaction) => Result): Result;
+  /** Runs the queries of `operation` under one read lock, instead of taking a lock for each. */
+  readSnapshot<Result>(operation: (queries: Queries) => Result): Result;
   close(): void;
 }
 
@@ -37,5 +39,9 @@ export function openDatabase(filePath: string, clock: Clock, sockets: SocketRegi
     return result;
   }
 
-  return { ...queries, runTransaction, close: () => connection.close() };
+  const readSnapshot = connection.transaction((operation: (queries: Queries) => unknown) =>
+    operation(queries),
+  ) as Database["readSnapshot"];
+
+  return { ...queries, runTransaction, readSnapshot, close: () => connection.close() };
 }

@@ -13,7 +13,7 @@ export function registerDiscoverRoutes(app: FastifyInstance): void {
   const { database } = app.context;
 
   registerRoute(app, discoverListingsEndpoint, ({ userId, query }) =>
-    discoverListings(database, userId, query),
+    database.readSnapshot((queries) => discoverListings(queries, userId, query)),
   );
   registerRoute(app, listUserListingsEndpoint, ({ userId, params, query }) =>
     listUserListings(database, userId, params.id, query),
