@@ -42,6 +42,6 @@ export function CategorySquare({
 }
 
 const styles = StyleSheet.create({
-  square: { minWidth: 64, alignItems: "center", gap: 2 },
+  square: { minWidth: 64, paddingHorizontal: 3, alignItems: "center", gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADII.card, borderColor: "transparent" },
 });

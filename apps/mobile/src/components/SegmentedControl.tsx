@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} align="stretch" style={styles.track}>
+    <Row role="radiogroup" aria-label={label} gap={0} align="stretch" wrap style={styles.track}>
       {(Object.keys(labelsByValue) as Value[]).map((option) => (
         <Touchable
           key={option}
@@ -41,6 +41,6 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook(({ colors }) => ({
   track: { padding: 3, borderRadius: RADII.control + 3, backgroundColor: colors.secondaryTint },
-  segment: { flex: 1, paddingHorizontal: 4, borderRadius: RADII.control },
+  segment: { flexGrow: 1, paddingHorizontal: 6, borderRadius: RADII.control },
   selected: { backgroundColor: colors.primary },
 }));

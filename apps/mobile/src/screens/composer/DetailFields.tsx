@@ -92,7 +92,7 @@ export function DetailFields({ form }: { form: ComposerForm }): ReactNode {
               category={option}
               selected={option === category.value}
               onPress={() => category.onChange(option)}
-              style={{ flexBasis: "20%", minWidth: 68 }}
+              style={{ minWidth: "20%" }}
             />
           ))}
         </Row>

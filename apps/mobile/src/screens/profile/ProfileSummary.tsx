@@ -17,7 +17,14 @@ import { BadgeGrid } from "./BadgeGrid";
 
 function CountTile({ label, count }: { label: string; count: number }): ReactNode {
   return (
-    <Column accessible role="img" aria-label={`${label}: ${count}`} fill align="center" gap={0}>
+    <Column
+      accessible
+      role="img"
+      aria-label={`${label}: ${count}`}
+      align="center"
+      gap={0}
+      style={{ flexGrow: 1 }}
+    >
       <AppText variant="detailTitle">{count}</AppText>
       <AppText variant="meta" centered>
         {label}
@@ -53,13 +60,13 @@ export function ProfileSummary(): ReactNode {
           />
         </Column>
       </Row>
-      <Card style={{ flexDirection: "row", gap: 4 }}>
+      <Card style={{ flexDirection: "row", flexWrap: "wrap" }}>
         <CountTile label="Completed trades" count={user.completedTrades} />
         <CountTile label="Badges" count={badges.length} />
         <Touchable
           label="Saved"
           onPress={() => navigation.navigate("Saved")}
-          style={{ flex: 1, alignItems: "center", justifyContent: "flex-start" }}
+          style={{ flexGrow: 1, alignItems: "center", justifyContent: "flex-start" }}
         >
           <Icon name="heart" color="heart" size={24} />
           <AppText variant="meta">Saved</AppText>
