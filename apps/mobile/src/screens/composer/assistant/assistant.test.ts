@@ -52,6 +52,12 @@ describe("a draft", () => {
     expect(screen.getAllByText("Drafted")).toHaveLength(3);
   });
 
+  test("selects Skill when its category is skills", async () => {
+    server.draftGenerator.generateDraft = async () => ({ ...FIXED_DRAFT, category: "skills" });
+    await pressButton("Draft with AI");
+    expect(listCheckedRadios()).toEqual(["Skill", "Skills"]);
+  });
+
   test("is published only by Publish, with aiDrafted", async () => {
     await pressButton("Draft with AI");
     expect(await listNewListings(scenario)).toEqual([]);

@@ -29,7 +29,13 @@ export function applyGeneratedDraft(
   const fieldNames = FIELD_NAMES.filter((name) => !isFieldEdited(values, name));
   const draftedFields = pickFields(draft, fieldNames);
   const fillsAnyField = fieldNames.some((name) => draft[name] !== EMPTY_FIELDS[name]);
-  return { ...draftedFields, draftedFields: fillsAnyField ? draftedFields : values.draftedFields };
+  // A hint such as "guitar lessons" describes a skill, which stays active after a trade.
+  const type = draftedFields.category === "skills" ? "skill" : values.type;
+  return {
+    ...draftedFields,
+    type,
+    draftedFields: fillsAnyField ? draftedFields : values.draftedFields,
+  };
 }
 
 /** Returns the changes that empty every drafted field. Fields edited since then keep their text. */
