@@ -3,6 +3,7 @@ import { getRootItem } from "../catalog/catalog";
 import type { Recognition } from "../recognition/recognizePhoto";
 import type { Clause } from "./clauses";
 import { parseItemPhrase, type ItemPhrase } from "./itemPhrase";
+import type { Token } from "./lexicon";
 import { FLAW_CLASSES, hasClass, PREDICATE_CLASSES } from "./tokens";
 
 export interface NamingClause {
@@ -20,16 +21,18 @@ function continuesList(clause: Clause, earlierClauses: Clause[]): boolean {
     .some((token) => hasClass(token, "inclusion") || ["with", "for", "has"].includes(token.text));
 }
 
+function startsWithPredicate([firstToken]: Token[]): boolean {
+  return hasClass(firstToken, "availability", ...PREDICATE_CLASSES, ...FLAW_CLASSES);
+}
+
 /** Whether the phrase makes a statement about a part: "switch is broken", "stool included". */
 function describesPart({ nameTokens, head, restTokens }: ItemPhrase): boolean {
-  const [nextToken] = restTokens;
   const complement = restTokens.find((token) => !hasClass(token, "copula"));
   if (hasClass(complement, "availability") && complement === restTokens.at(-1)) return true;
 
   const isPart =
     head.isAmbiguous || nameTokens.at(-1)?.isPart || hasClass(nameTokens[0], "quantifier");
-  const hasPredicate = hasClass(nextToken, "availability", ...PREDICATE_CLASSES, ...FLAW_CLASSES);
-  return Boolean(isPart) && hasPredicate;
+  return Boolean(isPart) && startsWithPredicate(restTokens);
 }
 
 /** An ambiguous word reads as a verb in "suits beginners", and as a feature in "glass top". */
@@ -42,6 +45,8 @@ function suggestsOtherMeaning({ nameTokens, head, restTokens }: ItemPhrase): boo
 function isUncertainName(phrase: ItemPhrase, isFirstClause: boolean): boolean {
   const { nameTokens, head } = phrase;
   const [firstToken] = nameTokens;
+  // "Samsung, 5 years old, ice maker broken" is about a fridge.
+  if (!isFirstClause && startsWithPredicate(phrase.restTokens)) return true;
   if (head.isAmbiguous && suggestsOtherMeaning(phrase)) return true;
   if (!head.isAmbiguous && !nameTokens.at(-1)?.isPart) return false;
   return (

@@ -30,6 +30,7 @@ describe("a hint", () => {
   test.for([
     ["switch is broken", "Lamp"],
     ["E27 bulb", "Lamp"],
+    ["5 years old, ice maker broken", "Fridge"],
     ["comes with a stool, lamp", "Piano"],
     ["new strings", "Guitar"],
     ["suits beginners", "Guitar"],
@@ -72,6 +73,7 @@ describe("the description", () => {
     ["bike", "Trek, 54cm, barely used", "Trek bike, 54cm, as pictured. Barely used."],
     ["lamp", "not new, switch is broken", "Lamp, as pictured. Not new, switch is broken."],
     ["boots", "leather, brown, uk 9", "Pair of brown leather boots, UK 9, as pictured."],
+    ["plate", "set of 6", "Plates, set of 6, as pictured."],
     ["sofa", "sofa with a small tear", "Sofa with a small tear, as pictured."],
     ["sofa", "so comfy! i can deliver", "Sofa, as pictured. So comfy! I can deliver."],
     ["desk", "the desk is in good condition", "Desk, as pictured. In good condition."],

@@ -1,4 +1,5 @@
 import { MAX_ALTERNATIVE_COUNT, type Category } from "@overfence/contract";
+import pluralize from "pluralize";
 import type { ItemEntry } from "../catalog/catalog";
 import { DraftError } from "../draftError";
 import type { Clause } from "../hints/clauses";
@@ -89,11 +90,13 @@ function identifyFromHint(clauses: Clause[], evidence: Evidence): ItemIdentity |
   return unlisted.isCertain || error ? { name, noun: name, clause: unlisted.clause } : undefined;
 }
 
-function identifyFromPhoto(evidence: Evidence): ItemIdentity {
+function identifyFromPhoto(clauses: Clause[], evidence: Evidence): ItemIdentity {
   const { items, error } = evidence.recognition;
   const item = chooseItem(items.slice(0, 1 + MAX_ALTERNATIVE_COUNT), evidence);
   if (!item) throw error ?? new DraftError("noItem");
-  return { name: item.name, noun: item.name, item };
+  const isSet = clauses.some(({ tokens }) => /^set of \d+$/i.test(joinStandardText(tokens)));
+  const name = isSet ? pluralize.plural(item.name) : item.name;
+  return { name, noun: name, item };
 }
 
 /** Trusts `itemName` first, then the hint, then the photo. Throws when none names an item. */
@@ -103,7 +106,7 @@ export function identifyItem(
   evidence: Evidence,
 ): ItemIdentity {
   const hintIdentity = identifyFromHint(clauses, evidence);
-  if (!itemName) return hintIdentity ?? identifyFromPhoto(evidence);
+  if (!itemName) return hintIdentity ?? identifyFromPhoto(clauses, evidence);
 
   const identity = identifyFromItemName(itemName, evidence);
   const isRepeatedByHint = !identity.isVerbatim && hintIdentity?.noun === identity.noun;
