@@ -26,6 +26,7 @@ import { handleError, handleNotFound } from "./platform/errorHandler";
 import { registerJsonParser } from "./platform/jsonParser";
 import { SingleLineLogController } from "./platform/logger";
 import { registerOpenApi } from "./platform/openApi";
+import { handleClientError, registerUpgradeGuard } from "./platform/protocolErrors";
 import { registerRoute } from "./platform/registerRoute";
 import { registerSecurityHeaders } from "./platform/securityHeaders";
 import { MINUTE_MS } from "./platform/time";
@@ -41,6 +42,9 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
+    // Fastify's 503 is not in our error format, and the database is open until requests have ended.
+    return503OnClosing: false,
   });
   const context = createContext(dependencies);
   app.decorate("context", context);
@@ -58,6 +62,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   await app.register(websocket, { options: { maxPayload: MAX_JSON_BYTES } });
   await registerOpenApi(app);
   registerAccessControl(app);
+  registerUpgradeGuard(app, "/ws");
 
   registerRoute(app, getHealthEndpoint, () => ({
     ok: true,

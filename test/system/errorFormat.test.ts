@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 import { createUser, test, uploadPhoto } from "../server";
 import { expectErrorFormat } from "./support/errorFormat";
+import { openRawConnection, POLL_OPTIONS } from "./support/network";
 
 function createPost(url, contentType, body) {
   return { url, method: "POST", headers: { "content-type": contentType }, body };
@@ -15,6 +16,7 @@ test.for([
   ["an unknown photo", 404, { url: `/media/${"0".repeat(32)}.jpg` }],
   ["a path outside the photo directory", 404, { url: "/media/..%2Foverfence.sqlite" }],
   ["an unknown file of the OpenAPI page", 404, { url: "/docs/static/unknown.js" }],
+  ["the socket's path without an upgrade", 404, { url: "/ws" }],
   ["invalid percent-encoding", 400, { url: "/listings/%E0%A4%A" }],
   ["a repeated query parameter", 400, { url: "/listings?q=bike&q=tent" }],
   ["truncated JSON", 400, createPost("/trades", "application/json", '{"note":')],
@@ -60,4 +62,16 @@ test("an unexpected failure gets 500 in the error format", async ({ server }) =>
   expect(statusCode).toBe(500);
   expectErrorFormat(body);
   expect(body.message).not.toContain("badges");
+});
+
+test.for([
+  ["malformed HTTP", 400, "NOT HTTP\r\n\r\n"],
+  ["an oversized URL", 431, `GET /listings?q=${"x".repeat(20_000)} HTTP/1.1\r\n\r\n`],
+])("%s gets %i in the error format", async ([, expectedStatus, requestText], { server }) => {
+  const connection = await openRawConnection(server);
+
+  connection.write(requestText);
+
+  await expect.poll(connection.getReceivedText, POLL_OPTIONS).toContain(`1.1 ${expectedStatus}`);
+  expectErrorFormat(JSON.parse(connection.getReceivedText().split("\r\n\r\n")[1]));
 });

@@ -48,6 +48,7 @@ test.for([
   ["a search", `/listings?${POINT_QUERY}`],
   ["an invalid request", `/listings?${POINT_QUERY}&radiusKm=0`],
   ["an unknown path", `/unknown?${POINT_QUERY}&email=${EMAIL}`],
+  ["an unknown path that holds the values", `/users/${EMAIL}&${POINT_QUERY}`],
   ["an unknown photo", `/media/unknown.jpg?${POINT_QUERY}`],
   ["an undecodable path", `/listings/%E0%A4%A?${POINT_QUERY}`],
 ])("%s logs no token, address or coordinate", async ([, url]) => {
@@ -94,17 +95,14 @@ test("a socket logs no token or message, even when it fails", async () => {
   expectLogToOmit(server, [ada.token, "Elm Street"]);
 });
 
-test.for(["/ws/", "/moderation/reports"])(
-  "a socket request for %s logs no token",
-  async (pathName) => {
-    const server = await startLoggingServer();
-    const { token } = await createUser(server);
+test.for(["/ws/", "/health", "/me"])("a socket request for %s logs no token", async (pathName) => {
+  const server = await startLoggingServer();
+  const { token } = await createUser(server);
 
-    await waitForClose(new WebSocket(`${server.url}${pathName}?token=${token}`));
+  await waitForClose(new WebSocket(`${server.url}${pathName}?token=${token}`));
 
-    expectLogToOmit(server, [token]);
-  },
-);
+  expectLogToOmit(server, [token]);
+});
 
 const rejectRecipient = ({ address }, _session, reply) => reply(new Error(`No user ${address}`));
 const rejectMail = async (stream, _session, reply) => reply(new Error(await text(stream)));

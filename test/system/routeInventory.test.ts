@@ -67,3 +67,9 @@ test("the server has every script and stylesheet of the OpenAPI page", async ({ 
     expect((await server.app.inject(pathname)).statusCode, pathname).toBe(200);
   }
 });
+
+test("no object default replaces the OpenAPI page's generated examples", async ({ server }) => {
+  const { body } = await server.app.inject("/docs/json");
+
+  expect(body).not.toContain('"default":{');
+});

@@ -3,7 +3,7 @@ import { HttpError, NotFoundError } from "./httpError";
 
 const STORAGE_FULL_CODES = ["SQLITE_FULL", "ENOSPC", "EDQUOT"];
 
-function convertClientError(statusCode: number): HttpError {
+export function convertClientError(statusCode: number): HttpError {
   switch (statusCode) {
     case 403:
     case 404:

@@ -6,9 +6,9 @@ import {
 } from "fastify";
 import { pino, type DestinationStream } from "pino";
 
-/** Omits the query string, which holds socket tokens and coordinates. */
+/** Logs the route's pattern, because a query string or an unknown path can hold a token or a point. */
 function serializeRequest(request: FastifyRequest): object {
-  return { method: request.method, path: request.url.split("?")[0] };
+  return { method: request.method, path: request.routeOptions.url };
 }
 
 /** Logs each request once, with its outcome, instead of on arrival and again on completion. */

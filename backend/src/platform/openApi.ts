@@ -16,10 +16,18 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swaggerUi, { routePrefix: "/docs", theme: { title: "Overfence API" } });
 }
 
+/** Omits the default that yup derives for each object, which the page would show as its example. */
+function convertToJsonSchema(schema: Schema): ReturnType<typeof convertSchema> {
+  const json = JSON.stringify(convertSchema(schema), (key, value: unknown) =>
+    key === "default" && typeof value === "object" ? undefined : value,
+  );
+  return JSON.parse(json);
+}
+
 function describeMultipartBody(fieldsSchema: Schema): FastifySchema {
   const properties = {
     photo: { type: "string", format: "binary" },
-    ...convertSchema(fieldsSchema).properties,
+    ...convertToJsonSchema(fieldsSchema).properties,
   };
   return {
     consumes: ["multipart/form-data"],
@@ -33,12 +41,12 @@ export function createRouteSchema(endpoint: Endpoint): FastifySchema {
     summary: endpoint.summary,
     tags: endpoint.url.split("/").slice(1, 2),
     security: endpoint.access === "public" ? [] : [{ bearerToken: [] }],
-    ...(endpoint.querySchema && { querystring: convertSchema(endpoint.querySchema) }),
-    ...(endpoint.bodySchema && { body: convertSchema(endpoint.bodySchema) }),
+    ...(endpoint.querySchema && { querystring: convertToJsonSchema(endpoint.querySchema) }),
+    ...(endpoint.bodySchema && { body: convertToJsonSchema(endpoint.bodySchema) }),
     ...(endpoint.multipartSchema && describeMultipartBody(endpoint.multipartSchema)),
     response: {
-      200: convertSchema(endpoint.responseSchema),
-      "4xx": convertSchema(errorResponseSchema),
+      200: convertToJsonSchema(endpoint.responseSchema),
+      "4xx": convertToJsonSchema(errorResponseSchema),
     },
   };
 }

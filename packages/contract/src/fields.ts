@@ -1,5 +1,9 @@
-import { array, boolean, mixed, number, object, string } from "yup";
+import { array, boolean, mixed, number, object, setLocale, string } from "yup";
 import type { InferType, NumberSchema, Schema, StringSchema } from "yup";
+
+// yup's default message quotes the whole rejected value. A schema reads the locale when it is
+// created, so this call is in the module that the other schemas import.
+setLocale({ mixed: { notType: "${path} must be of type ${type}." } });
 
 interface TextLimits {
   label: string;

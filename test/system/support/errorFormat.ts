@@ -1,7 +1,8 @@
 import { expect } from "vitest";
 
-// The traces of an internal error.
-const UNREADABLE_PATTERN = /SQLITE|FST_|Error\b/;
+const MAX_MESSAGE_LENGTH = 200;
+// The traces of a validator's default text, a stringified value or an internal error.
+const UNREADABLE_PATTERN = /`|\[object|undefined|NaN|SQLITE|FST_|Error\b|\$\{/;
 
 /** Asserts that `body` is `{code, message, field?}` with a message that a user can read. */
 export function expectErrorFormat(body, description = undefined) {
@@ -11,4 +12,5 @@ export function expectErrorFormat(body, description = undefined) {
     message: expect.stringMatching(/\w+ \w+/),
   });
   expect(body.message, description).not.toMatch(UNREADABLE_PATTERN);
+  expect(body.message.length, description).toBeLessThanOrEqual(MAX_MESSAGE_LENGTH);
 }

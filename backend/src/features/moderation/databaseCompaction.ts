@@ -9,6 +9,12 @@ const VACUUM_RETRY_DELAY_MS = HOUR_MS;
 
 /** Removes old page images from the WAL. Returns false when a reader, such as a backup, prevents it. */
 export function truncateWal(queries: Queries): boolean {
+  // TRUNCATE blocks the server while it waits for a reader; PASSIVE detects one without waiting.
+  const frameCounts = queries.getRow<{ log: number; checkpointed: number }>(
+    "PRAGMA wal_checkpoint(PASSIVE)",
+  );
+  if (frameCounts?.checkpointed !== frameCounts?.log) return false;
+
   const isBusy = queries.getValue("PRAGMA wal_checkpoint(TRUNCATE)");
   return !isBusy;
 }
