@@ -6,7 +6,7 @@ import { formatTimestamp } from "../../platform/time";
 import { findUserStatus, getPublicUser } from "./users";
 
 /** Selects the users who have blocked `@viewerId` or whom `@viewerId` has blocked. */
-const SELECT_BLOCKED_IDS = `SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
+export const SELECT_BLOCKED_IDS = `SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId`;
 
 // SQL conditions on a joined `users` row, as seen by `@viewerId`.

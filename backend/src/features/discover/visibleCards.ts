@@ -1,4 +1,5 @@
 import type { Queries } from "../../platform/queries";
+import { SELECT_BLOCKED_IDS } from "../accounts/blocks";
 import { CARD_COLUMNS, type CardRow } from "../listings/cards";
 import { LISTING_ID_BIT_COUNT, MAX_LISTING_ID, type ListingKey } from "../listings/searchIndex";
 
@@ -10,9 +11,7 @@ const SELECT_VISIBLE_CARDS = `SELECT ${CARD_COLUMNS} FROM json_each(@keys) AS ke
   WHERE status = 'active' AND owner_id <> @viewerId
     AND NOT EXISTS (
       SELECT 1 FROM users INDEXED BY suspended_users WHERE id = owner_id AND status = 'suspended')
-    AND owner_id NOT IN (
-      SELECT blocked_id FROM blocks WHERE blocker_id = @viewerId
-      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = @viewerId)
+    AND owner_id NOT IN (${SELECT_BLOCKED_IDS})
   ORDER BY keys.rowid`;
 
 function listVisibleCards(queries: Queries, viewerId: string, keys: ListingKey[]): CardRow[] {

@@ -1,10 +1,10 @@
 import type { AppContext } from "../../context";
 import type { Transaction } from "../../platform/database";
 import type { Queries } from "../../platform/queries";
-import { HOUR_MS } from "../../platform/time";
+import { DAY_MS, HOUR_MS } from "../../platform/time";
 
-// VACUUM blocks the server while it rewrites the file, so all purges of a day share one.
-const VACUUM_DELAY_MS = 22 * HOUR_MS;
+// VACUUM blocks the server while it rewrites the file, so a day's purges share one, at night.
+const VACUUM_LOCAL_HOUR = 4;
 const VACUUM_RETRY_DELAY_MS = HOUR_MS;
 
 /** Removes old page images from the WAL. Returns false when a reader, such as a backup, prevents it. */
@@ -19,13 +19,18 @@ export function truncateWal(queries: Queries): boolean {
   return !isBusy;
 }
 
+function getNextVacuumTime(now: number): number {
+  const vacuumTime = new Date(now).setHours(VACUUM_LOCAL_HOUR, 0, 0, 0);
+  return vacuumTime > now ? vacuumTime : vacuumTime + DAY_MS;
+}
+
 /**
  * secure_delete zeroes an erased row, but not the copy that B-tree rebalancing occasionally leaves
  * in the unused space of another page. Only VACUUM removes those copies.
  */
 export function scheduleVacuum(transaction: Transaction): void {
   transaction.execute("INSERT INTO pending_vacuum VALUES (1, @dueAt) ON CONFLICT DO NOTHING", {
-    dueAt: transaction.now + VACUUM_DELAY_MS,
+    dueAt: getNextVacuumTime(transaction.now),
   });
 }
 
