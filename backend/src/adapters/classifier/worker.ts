@@ -13,8 +13,6 @@ interface LabelledModel {
 type Models = Record<keyof LabelScores, LabelledModel>;
 
 const QUANTIZATION_SCALE = 1 / 256;
-// MobileNet takes twice as long as the labeler, and further crops do not improve its accuracy.
-const MOBILENET_CROP_COUNT = 2;
 
 let modelsPromise: Promise<Models> | undefined;
 
@@ -54,6 +52,6 @@ export default async function classifyCrops(crops: Uint8Array[]): Promise<LabelS
   const { labeler, imagenet } = await modelsPromise;
   return {
     labeler: await computeMeanScores(labeler, crops),
-    imagenet: await computeMeanScores(imagenet, crops.slice(0, MOBILENET_CROP_COUNT)),
+    imagenet: await computeMeanScores(imagenet, crops),
   };
 }
