@@ -6,6 +6,7 @@ import { sendMessage } from "../../../backend/src/features/chat/messages";
 import type { Trade } from "@overfence/contract";
 import type { FastifyInstance, InjectOptions } from "fastify";
 import { createTestSession } from "../devRoutes";
+import { createPhotoForm } from "../photoForm";
 import { NEIGHBOURS, type SeedListing, type SeedNeighbour } from "./neighbours";
 import { renderPicture } from "./pictures";
 
@@ -43,8 +44,7 @@ async function publishSeedListing(
   [title, category, condition, emojiName, description]: SeedListing,
   lookingFor: string,
 ): Promise<void> {
-  const formData = new FormData();
-  formData.append("photo", new Blob([new Uint8Array(await renderPicture(emojiName))]), "photo.jpg");
+  const formData = createPhotoForm(await renderPicture(emojiName));
   const { url } = await user.sendRequest<{ url: string }>("POST", "/media", formData);
   const type = category === "skills" ? "skill" : "item";
   const { id } = await user.sendRequest<{ id: string }>("POST", "/listings", {

@@ -45,6 +45,7 @@ export type Condition = (typeof CONDITIONS)[number];
 export type AvailabilityStatus = (typeof AVAILABILITY_STATUSES)[number];
 
 export const NO_PHOTO_MESSAGE = "Add at least one photo.";
+export const TOO_MANY_PHOTOS_MESSAGE = `A listing can have at most ${MAX_PHOTO_COUNT} photos.`;
 
 /** Every editable field, each optional. */
 export const listingFields = {
@@ -63,7 +64,7 @@ export const listingFields = {
   }).nullable(),
   photoUrls: array(string().max(300).required())
     .min(1, NO_PHOTO_MESSAGE)
-    .max(MAX_PHOTO_COUNT, `A listing can have at most ${MAX_PHOTO_COUNT} photos.`),
+    .max(MAX_PHOTO_COUNT, TOO_MANY_PHOTOS_MESSAGE),
   aiDrafted: boolean(),
   lat: latitudeSchema,
   lng: longitudeSchema,

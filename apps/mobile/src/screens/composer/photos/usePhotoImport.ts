@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT, PHOTO_LONG_EDGE_PX } from "@overfence/contract";
+import { MAX_PHOTO_COUNT, PHOTO_LONG_EDGE_PX, TOO_MANY_PHOTOS_MESSAGE } from "@overfence/contract";
 import { useEffect, useEffectEvent } from "react";
 import { showToast } from "../../../components/toast";
 import { usePhotoPicker } from "../../../hooks/usePhotoPicker";
@@ -37,8 +37,7 @@ export function usePhotoImport(
 
   async function importPhotos(pickedPhotos: PickedPhoto[]): Promise<void> {
     // Some Android pickers ignore the selection limit.
-    if (pickedPhotos.length > countFreeSlots())
-      showToast(`A listing can have at most ${MAX_PHOTO_COUNT} photos.`, "danger");
+    if (pickedPhotos.length > countFreeSlots()) showToast(TOO_MANY_PHOTOS_MESSAGE, "danger");
     for (const pickedPhoto of pickedPhotos.slice(0, countFreeSlots())) {
       await importPhoto(pickedPhoto).catch(() =>
         showToast("We couldn't read one of those photos. Try another.", "danger"),
